@@ -1,0 +1,83 @@
+import { clamp, mapSame, patch } from '../utils/immutable';
+import { toIso } from '../utils/wallClock';
+import { withinCapacity } from './capacity';
+import { editList } from './editing';
+import { requirePro } from './entitlement';
+import { openItems } from './progress';
+import { changeList, findList } from './state';
+
+export const ALERT_STYLES = ['standard', 'urgent', 'alarm', 'siren', 'gentle'];
+export const RADIUS = { min: 100, max: 1000 };
+export const DEFAULT_FENCE = { radiusM: 200, alertStyle: 'standard', volume: 0.8 };
+
+export const isWatched = (list) => Boolean(list?.isActive && list.geo?.armed);
+
+export function watchedRegions(state) {
+  return state.checklists.filter(isWatched).map(({ id, geo }) => ({
+    identifier: id,
+    latitude: geo.latitude,
+    longitude: geo.longitude,
+    radius: geo.radiusM,
+  }));
+}
+
+const isInside = (geo) => geo.lastInsideAt !== null && !geo.exited;
+
+const canArm = ({ isPro, access }) => isPro && ['always', 'whileUsing'].includes(access?.location);
+
+const withFence = (list, fields) => patch(list, { geo: patch(list.geo, fields) });
+
+export function settleFence(stored, isPro) {
+  if (!stored.geo) return stored;
+  const list = isPro ? stored : withFence(stored, { armed: false });
+  // An unwatched fence can't vouch for "inside", or watching it again from afar would alert.
+  return !isWatched(list) && isInside(list.geo) ? withFence(list, { exited: true }) : list;
+}
+
+/** Arms or disarms every fence, going by what the system allows. */
+export function noteAccess(state, access) {
+  const next = { ...state, access };
+  // Without the entitlement, Pro is only assumed.
+  if (!state.entitlement) return next;
+  const armed = canArm(next);
+  return patch(next, {
+    checklists: mapSame(state.checklists, (list) => (list.geo ? withFence(list, { armed }) : list)),
+  });
+}
+
+export function saveFence(state, { listId, latitude, longitude, label, radiusM, alertStyle, volume }, now) {
+  requirePro(state);
+  const circle = { latitude, longitude, radiusM: clamp(Math.round(radiusM), RADIUS.min, RADIUS.max) };
+  const saved = editList(state, listId, now, ({ geo }) => {
+    const isSameCircle = geo && patch(geo, circle) === geo;
+    const base = isSameCircle ? geo : { ...circle, lastInsideAt: null };
+    return { geo: { ...base, label, alertStyle, volume: clamp(volume, 0, 1), armed: canArm(state) } };
+  });
+  return withinCapacity(state, saved);
+}
+
+export const removeFence = (state, { listId }, now) => editList(state, listId, now, () => ({ geo: null }));
+
+/**
+ * Notes which side of a fence the device is on, and raises an alert when "inside" turns to "outside" with an
+ * item open. Both platforms repeat the current side at every start, so "outside" alone means nothing.
+ */
+export function crossFence(state, { listId, side }, now) {
+  const list = findList(state, listId);
+  if (!isWatched(list) || isInside(list.geo) === (side === 'inside')) return state;
+  const fields = side === 'inside' ? { lastInsideAt: toIso(now), exited: false } : { exited: true };
+  const crossed = changeList(state, listId, () => withFence(list, fields));
+  if (side === 'inside' || !openItems(list).length) return crossed;
+  return { ...crossed, leavingIds: [...state.leavingIds.filter((id) => id !== listId), listId] };
+}
+
+export function dismissLeaving(state, { listIds }) {
+  return { ...state, leavingIds: state.leavingIds.filter((id) => !listIds.includes(id)) };
+}
+
+/** Drops in-app alerts that have nothing left to say. */
+export function settleLeaving(state) {
+  const isDue = (list) => isWatched(list) && openItems(list).length > 0;
+  const listIds = state.leavingIds.filter((id) => !isDue(findList(state, id)));
+  return listIds.length ? dismissLeaving(state, { listIds }) : state;
+}

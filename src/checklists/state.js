@@ -1,0 +1,43 @@
+import { mapSame, patch } from '../utils/immutable';
+import { DEFAULT_PREFERENCES } from './preferences';
+
+export const INITIAL_STATE = {
+  // Stored.
+  checklists: [],
+  preferences: DEFAULT_PREFERENCES,
+  entitlement: null,
+
+  // Why a stored section hasn't been read: 'pending', 'failed' or 'newer'. Such a section is never written.
+  unread: { checklists: 'pending', preferences: 'pending', entitlement: 'pending' },
+  damaged: [],
+  isUnsaved: false,
+
+  // Kept up by `settle`. `now` is true to the minute.
+  now: 0,
+  isPro: true,
+  isOpening: false,
+  wasOpened: false,
+  isNewUser: false,
+
+  // Home: the tab picked, the large button's item and its step in advancing, and the taps under way.
+  pickedId: null,
+  cursorId: null,
+  advance: null,
+  bursts: {},
+  hint: null,
+  rewinds: 0,
+
+  // What the system allows, and the checklists whose in-app leaving alert is up.
+  access: null,
+  leavingIds: [],
+};
+
+export const findList = (state, listId) => state.checklists.find((list) => list.id === listId);
+
+export const findItem = (list, itemId) => list?.items.find((item) => item.id === itemId);
+
+export function changeList(state, listId, change) {
+  return patch(state, {
+    checklists: mapSame(state.checklists, (list) => (list.id === listId ? change(list) : list)),
+  });
+}

@@ -1,0 +1,18 @@
+// These keep a value's identity when nothing changed, which is what spares a redraw and a write.
+
+export function mapSame(values, change) {
+  const changed = values.map(change);
+  return changed.every((value, index) => value === values[index]) ? values : changed;
+}
+
+export function patch(object, fields) {
+  return Object.keys(fields).every((key) => object[key] === fields[key]) ? object : { ...object, ...fields };
+}
+
+export function moved(values, from, to) {
+  const rest = values.filter((_, index) => index !== from);
+  rest.splice(clamp(to, 0, rest.length), 0, values[from]);
+  return rest;
+}
+
+export const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
