@@ -1,0 +1,58 @@
+// Keeps what the system watches equal to the armed fences of active checklists.
+import { noteAccess, watchedRegions } from '../checklists/fences';
+import { sideOf } from '../checklists/geography';
+import { createQueue } from '../utils/async';
+import { readAccess } from './access';
+import { registerRegions, watchPosition } from './geofencing';
+import { reportSide } from './leaving';
+import { apply, getState, subscribe } from './store';
+
+const inTurn = createQueue();
+let isInForeground = false;
+let stopWatching = null;
+let synced = null;
+
+const hasFence = (state) => state.checklists.some((list) => list.geo);
+
+const wanted = (state) => JSON.stringify([state.isPro, hasFence(state), watchedRegions(state)]);
+
+function reportFix(fix) {
+  for (const region of watchedRegions(getState())) {
+    const side = sideOf(region, fix);
+    if (side) reportSide(region.identifier, side);
+  }
+}
+
+async function sync(isForced) {
+  // Unread checklists say nothing about which fences should stay.
+  if (getState().unread.checklists || (!isForced && synced === wanted(getState()))) return;
+  if (hasFence(getState())) apply(noteAccess, await readAccess());
+
+  const state = getState();
+  const regions = watchedRegions(state);
+  const isAlways = state.access?.location === 'always';
+  synced = wanted(state);
+  const isRegistered = await registerRegions(isAlways ? regions : []);
+  if (isAlways && !isRegistered) apply(noteAccess, { ...state.access, wasRefused: true });
+
+  pauseWatcher();
+  if (isInForeground && regions.length && !(isAlways && isRegistered))
+    stopWatching = await watchPosition(reportFix);
+}
+
+function pauseWatcher() {
+  stopWatching?.();
+  stopWatching = null;
+}
+
+/** Registration can lapse silently, so each return to the foreground makes it again. */
+export function syncFences({ isForeground = isInForeground } = {}) {
+  isInForeground = isForeground;
+  return inTurn(isForeground ? () => sync(true) : pauseWatcher);
+}
+
+export function followFences() {
+  return subscribe(() => {
+    if (synced !== null && synced !== wanted(getState())) inTurn(() => sync(false));
+  });
+}

@@ -1,0 +1,4 @@
+export function onWriteElsewhere(listener) {
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
+}

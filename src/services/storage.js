@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { decode, encode, keyOf } from '../checklists/storedFormat';
+
+/** Never rejects: a section that can't be had comes back as `{ unread }`. */
+export async function readSection(section, { mayRepair }) {
+  try {
+    const text = await AsyncStorage.getItem(keyOf(section));
+    const result = decode(section, text);
+    if (result.isDamaged) {
+      if (!mayRepair) return { unread: 'failed' };
+      await AsyncStorage.setItem(`${keyOf(section)}:damaged`, text);
+    }
+    return result;
+  } catch {
+    return { unread: 'failed' };
+  }
+}
+
+export const writeSection = (section, value) => AsyncStorage.setItem(keyOf(section), encode(value));
