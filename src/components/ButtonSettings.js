@@ -1,0 +1,54 @@
+import { useRef, useState } from 'react';
+import { preference } from '../checklists/preferences';
+import { useStore } from '../hooks/useStore';
+import useTimer from '../hooks/useTimer';
+import { playAction, playConfirmActions } from '../services/feedback';
+import AppText from './AppText';
+import ConfirmFace from './ConfirmFace';
+import PreferenceChips from './PreferenceChips';
+import Section from './Section';
+import Touchable from './Touchable';
+
+const PREVIEW_MS = 1000;
+const GROUPS = [
+  { name: 'buttonStyle', label: 'Button style' },
+  { name: 'animationId', label: 'Animation', action: 'animation' },
+  { name: 'soundId', label: 'Sound', action: 'sound' },
+  { name: 'hapticId', label: 'Haptic pattern', action: 'haptic' },
+];
+
+/** The large button's look and effects, around a sample that previews them. */
+export default function ButtonSettings({ isLocked }) {
+  const look = useStore((state) => preference(state, 'buttonStyle'));
+  const mark = useRef(null);
+  const [previews, setPreviews] = useState(0);
+  useTimer(previews, PREVIEW_MS, () => setPreviews(0));
+
+  function preview(action) {
+    const animate = (id) => mark.current.play(id);
+    setPreviews(previews + 1);
+    if (action) playAction(action, animate);
+    else playConfirmActions(animate);
+  }
+
+  return (
+    <Section title="Confirming" isLocked={isLocked}>
+      <Touchable aria-label="Preview a confirm" onPress={() => preview()}>
+        <ConfirmFace
+          isCompact
+          look={look}
+          title="Preview"
+          line="Tap to try it"
+          isConfirmed={previews > 0}
+          markRef={mark}
+        />
+      </Touchable>
+      {GROUPS.flatMap(({ name, label, action }) => [
+        <AppText key={label} size={14} bold tone="muted">
+          {label}
+        </AppText>,
+        <PreferenceChips key={name} name={name} label={label} onChosen={action && (() => preview(action))} />,
+      ])}
+    </Section>
+  );
+}

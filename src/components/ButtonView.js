@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ADVANCE_MS, continueAdvance, cursorIndex, stepCursor } from '../checklists/cursor';
+import useScrollGuard from '../hooks/useScrollGuard';
+import { useList, useStore } from '../hooks/useStore';
+import useTimer from '../hooks/useTimer';
+import { apply } from '../services/store';
+import { column } from '../utils/theme';
+import ConfirmButton from './ConfirmButton';
+import Pager from './Pager';
+import SwipeCard from './SwipeCard';
+
+const step = (by) => apply(stepCursor, { by });
+
+// Draws nothing, so that the steps of an advance redraw nothing.
+function AdvanceClock() {
+  const advance = useStore((state) => state.advance);
+  useTimer(advance, ADVANCE_MS[advance], () => apply(continueAdvance));
+  return null;
+}
+
+export default function ButtonView({ listId }) {
+  const [item, index, total] = useList(listId, (list, state) => {
+    const at = cursorIndex(state, list);
+    return [list.items[at], at, list.items.length];
+  });
+  const { height, fontScale } = useWindowDimensions();
+  const scroll = useScrollGuard();
+  if (!item) return null;
+  return (
+    <View style={styles.view}>
+      <ScrollView {...scroll.props} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <SwipeCard index={index} onSwipe={step} style={styles.card}>
+          <ConfirmButton
+            listId={listId}
+            item={item}
+            place={`${index + 1} of ${total}`}
+            scroll={scroll}
+            isCompact={height / fontScale < 700}
+            onStep={step}
+          />
+        </SwipeCard>
+      </ScrollView>
+      <Pager title={item.title} index={index} total={total} onStep={step} />
+      <AdvanceClock />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { ...column, flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: 12, paddingVertical: 4 },
+  card: { flexGrow: 1 },
+});

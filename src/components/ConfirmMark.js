@@ -1,0 +1,56 @@
+import { useImperativeHandle } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import TickMark from './TickMark';
+
+const PLAY_MS = 340;
+
+/** The ring on the large button, holding a tick once confirmed. `ref.play(id)` runs a confirm animation. */
+export default function ConfirmMark({ ref, size, color, tickColor, isTicked }) {
+  const effect = useSharedValue(null);
+  const progress = useSharedValue(1);
+
+  // Under reduced motion, Reanimated jumps to the end, where every effect is at rest.
+  useImperativeHandle(ref, () => ({
+    play(id) {
+      effect.set(id);
+      progress.set(0);
+      progress.set(withTiming(1, { duration: PLAY_MS }));
+    },
+  }));
+
+  const markMotion = useAnimatedStyle(() => ({
+    transform: [
+      { scale: effect.value === 'pop' ? 1 + 0.35 * Math.sin(progress.value * Math.PI) : 1 },
+      { rotate: `${effect.value === 'spin' ? (progress.value - 1) * 360 : 0}deg` },
+    ],
+  }));
+  const rippleMotion = useAnimatedStyle(() => {
+    const spread = effect.value === 'ripple' ? progress.value : 1;
+    return { opacity: 0.5 * (1 - spread), transform: [{ scale: spread < 1 ? 1 + 1.5 * spread : 1 }] };
+  });
+
+  const circle = { width: size, height: size, borderRadius: size / 2 };
+  return (
+    <View>
+      <Animated.View style={[styles.ripple, circle, { backgroundColor: color }, rippleMotion]} />
+      <Animated.View
+        testID="confirm-mark"
+        style={[
+          styles.mark,
+          circle,
+          { borderColor: color },
+          isTicked && { backgroundColor: color },
+          markMotion,
+        ]}
+      >
+        {isTicked && <TickMark size={size} color={tickColor} />}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ripple: { position: 'absolute' },
+  mark: { alignItems: 'center', justifyContent: 'center', borderWidth: 4 },
+});

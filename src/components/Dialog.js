@@ -1,0 +1,21 @@
+import { Modal } from 'react-native';
+import DialogCard from './DialogCard';
+
+const ORIENTATIONS = ['portrait', 'landscape'];
+
+/** Shows while mounted. `action` is a button to offer beside the one that closes it. */
+export default function Dialog({ title, message, closeLabel = 'Cancel', onClose, action }) {
+  const close = { label: closeLabel, look: action ? 'soft' : 'filled', onPress: onClose };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      supportedOrientations={ORIENTATIONS}
+      aria-label={title ?? message}
+      onRequestClose={onClose}
+    >
+      <DialogCard title={title} message={message} buttons={[close, action]} />
+    </Modal>
+  );
+}

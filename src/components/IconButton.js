@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { useStyles } from '../hooks/useTheme';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+export default function IconButton({ icon, label, tone, soft, ...props }) {
+  const styles = useStyles(sheet);
+  return (
+    <Touchable aria-label={label} style={[styles.button, soft && styles.soft]} {...props}>
+      <Icon name={icon} tone={tone} />
+    </Touchable>
+  );
+}
+
+const sheet = (colors) =>
+  StyleSheet.create({
+    button: { alignItems: 'center', borderRadius: 24 },
+    soft: { backgroundColor: colors.tint },
+  });

@@ -1,0 +1,78 @@
+import { useCallback, useContext, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import uuid from 'react-native-uuid';
+import { deleteItem, moveItem, renameItem } from '../checklists/editing';
+import { findItem } from '../checklists/state';
+import useRules from '../hooks/useRules';
+import { ScrollAreaContext } from '../hooks/useScrollArea';
+import { useList } from '../hooks/useStore';
+import { apply } from '../services/store';
+import DraftField from './DraftField';
+import IconButton from './IconButton';
+import MessageDialog from './MessageDialog';
+import ReorderList from './ReorderList';
+import Section from './Section';
+
+function ItemFields({ listId, itemId, attempt }) {
+  const title = useList(listId, (list) => findItem(list, itemId)?.title ?? '');
+  return (
+    <>
+      <DraftField
+        multiline
+        quiet
+        label="Item title"
+        value={title}
+        onSave={(text) => apply(renameItem, { listId, itemId, text, batchId: uuid.v4() })}
+        style={styles.title}
+      />
+      <IconButton
+        once
+        icon="trash-2"
+        tone="muted"
+        label={`Delete ${title}`}
+        onPress={() => attempt(deleteItem, { listId, itemId })}
+      />
+    </>
+  );
+}
+
+export default function ItemsEditor({ listId }) {
+  const items = useList(listId, (list) => list.items);
+  const { attempt, dialog } = useRules();
+  const drawRow = useCallback(
+    (itemId) => <ItemFields listId={listId} itemId={itemId} attempt={attempt} />,
+    [listId, attempt],
+  );
+
+  const area = useContext(ScrollAreaContext);
+  const end = useRef(null);
+  const known = useRef(items);
+  useEffect(() => {
+    const isAppended = items.length > known.current.length && items.at(-1).id !== known.current.at(-1)?.id;
+    known.current = items;
+    if (isAppended) area.reveal(end.current);
+  }, [items, area]);
+
+  return (
+    <Section
+      title="Items"
+      note={
+        items.length
+          ? 'Renaming an item clears its tick.'
+          : 'Add items below, or paste a list with one on each line.'
+      }
+    >
+      <View>
+        <ReorderList
+          rows={items.map(({ id, title }) => ({ id, name: title }))}
+          drawRow={drawRow}
+          onMove={(itemId, to) => attempt(moveItem, { listId, itemId, to })}
+        />
+        <View ref={end} collapsable={false} />
+      </View>
+      <MessageDialog {...dialog} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStyles } from '../hooks/useTheme';
+import { column, stripedCard } from '../utils/theme';
+import { countOf, dayAndTime } from '../utils/wording';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import ProLock from './ProLock';
+import Row from './Row';
+import Toggle from './Toggle';
+
+function LibraryCard({ list, isLocked, now, actions }) {
+  const styles = useStyles(sheet);
+  return (
+    <View style={styles.slot}>
+      <View style={[styles.card, list.isActive && styles.active]}>
+        <Row spread style={styles.words}>
+          <AppText size={18} bold>
+            {list.name}
+          </AppText>
+          {isLocked && <ProLock label="Locked" />}
+        </Row>
+        <AppText size={14} tone="muted" style={styles.words}>
+          {`${countOf(list.items.length, 'item')} · Last reset ${dayAndTime(Date.parse(list.lastResetAt), now)}`}
+        </AppText>
+        <Row wrap style={styles.controls}>
+          <Toggle
+            label="Active"
+            aria-label={`Active: ${list.name}`}
+            value={list.isActive}
+            onChange={(isActive) => actions.activate(list, isActive)}
+            style={styles.toggle}
+          />
+          <IconButton
+            icon={isLocked ? 'eye' : 'edit-2'}
+            label={`${isLocked ? 'View' : 'Edit'} ${list.name}`}
+            onPress={() => actions.open(list)}
+          />
+          <IconButton
+            once
+            icon="copy"
+            label={`Duplicate ${list.name}`}
+            onPress={() => actions.duplicate(list)}
+          />
+          <IconButton
+            once
+            icon="trash-2"
+            tone="danger"
+            label={`Delete ${list.name}`}
+            onPress={() => actions.askToDelete(list)}
+          />
+        </Row>
+      </View>
+    </View>
+  );
+}
+
+export default memo(LibraryCard);
+
+const sheet = (colors) =>
+  StyleSheet.create({
+    slot: { ...column, paddingHorizontal: 12, paddingTop: 12 },
+    card: { ...stripedCard(colors), gap: 2, paddingBottom: 4, paddingRight: 4 },
+    active: { borderLeftColor: colors.primary },
+    words: { paddingRight: 12 },
+    controls: { gap: 0 },
+    toggle: { flexGrow: 1 },
+  });

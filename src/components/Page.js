@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useStorageBanners } from '../hooks/useBanners';
+import { UnsavedTextContext, useUnsavedText } from '../hooks/useUnsavedText';
+import { column } from '../utils/theme';
+import AppText from './AppText';
+import BannerTray from './BannerTray';
+import Dialog from './Dialog';
+import HeaderBand from './HeaderBand';
+import IconButton from './IconButton';
+import Row from './Row';
+import SafePage from './SafePage';
+
+/** The frame of every screen but Home. `footer` stays above the keyboard. */
+export default function Page({ title, action, footer, children }) {
+  const navigation = useNavigation();
+  const unsaved = useUnsavedText();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <SafePage>
+        <HeaderBand>
+          <Row style={styles.heading}>
+            <IconButton once icon="arrow-left" label="Back" onPress={navigation.goBack} />
+            <AppText role="heading" size={22} bold inBar tone="primary" numberOfLines={1} style={styles.fill}>
+              {title}
+            </AppText>
+            {action}
+          </Row>
+        </HeaderBand>
+        <UnsavedTextContext value={unsaved.fields}>
+          {children}
+          <BannerTray banners={useStorageBanners()} />
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </UnsavedTextContext>
+      </SafePage>
+      {unsaved.isAsking && (
+        <Dialog
+          title="Leave without this text?"
+          message="Some of what you typed can’t be saved as it is. The reason is shown under it."
+          closeLabel="Keep editing"
+          onClose={unsaved.stay}
+          action={{ label: 'Leave', look: 'destructive', onPress: unsaved.leave }}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  heading: { gap: 4 },
+  footer: { ...column, gap: 8, paddingHorizontal: 12, paddingVertical: 8 },
+});

@@ -1,0 +1,60 @@
+import { coordinatesText, readCoordinates } from '../checklists/geography';
+import useOffline from '../hooks/useOffline';
+import AppText from './AppText';
+import Banner from './Banner';
+import DraftField from './DraftField';
+import PillButton from './PillButton';
+import PlaceMap, { hasMap } from './PlaceMap';
+import PlaceSearchField from './PlaceSearchField';
+import Problem from './Problem';
+import Section from './Section';
+
+const NO_MAP = 'There is no map in this build. Use your current position, or type the coordinates.';
+const NO_FIX =
+  'Your position isn’t available. Check that location is on and allowed, or choose the place another way.';
+
+export default function PlaceChooser({ draft }) {
+  const { place, settings, locating, choosePlace, locate } = draft;
+  const isOffline = useOffline();
+
+  function typePlace(text) {
+    try {
+      choosePlace(text && readCoordinates(text));
+      return null;
+    } catch (refusal) {
+      return refusal;
+    }
+  }
+
+  return (
+    <Section title="Place" note={hasMap ? 'Tap the map or drag the pin to move it.' : NO_MAP}>
+      <PlaceSearchField isOffline={isOffline} onPlace={choosePlace} />
+      {hasMap ? (
+        <>
+          <Banner
+            text={isOffline && 'You’re offline, so the map may be blank. Your current position still works.'}
+          />
+          <PlaceMap place={place} radiusM={settings.radiusM} onPlace={choosePlace} />
+        </>
+      ) : (
+        <DraftField
+          label="Coordinates"
+          placeholder="Latitude, longitude"
+          keyboardType="numbers-and-punctuation"
+          value={place ? coordinatesText(place) : ''}
+          onSave={typePlace}
+        />
+      )}
+      <AppText aria-live="polite" bold>
+        {place ? `Pin: ${place.label}` : 'No place chosen yet'}
+      </AppText>
+      <PillButton
+        look="soft"
+        icon="crosshair"
+        label={locating === 'busy' ? 'Finding you…' : 'Use current position'}
+        onPress={locate}
+      />
+      <Problem text={locating === 'failed' && NO_FIX} />
+    </Section>
+  );
+}

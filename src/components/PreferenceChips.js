@@ -1,0 +1,19 @@
+import { choose, CHOICES, preference } from '../checklists/preferences';
+import useRules from '../hooks/useRules';
+import { useStore } from '../hooks/useStore';
+import Chips from './Chips';
+
+/** The choices of one preference. `onChosen` previews the one just made. */
+export default function PreferenceChips({ name, label, onChosen, adorn }) {
+  const value = useStore((state) => preference(state, name));
+  const { attempt } = useRules();
+  return (
+    <Chips
+      label={label}
+      options={CHOICES[name]}
+      value={value}
+      adorn={adorn}
+      onChange={(option) => attempt(choose, { name, value: option }) && onChosen?.()}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import useReorder from '../hooks/useReorder';
+import ReorderRow from './ReorderRow';
+
+/** Rows that can be dragged or moved by buttons. `rows` is `[{ id, name }]`, and `drawRow(id)` should be stable. */
+export default function ReorderList({ rows, drawRow, onMove }) {
+  const { controls, shiftOf, draggedIndex } = useReorder(
+    rows.map((row) => row.id),
+    onMove,
+  );
+  return (
+    <View>
+      {rows.map(({ id, name }, index) => (
+        <ReorderRow
+          key={id}
+          id={id}
+          name={name}
+          drawRow={drawRow}
+          controls={controls}
+          shift={shiftOf(index)}
+          isDragged={index === draggedIndex}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Fills the screen, clear of the home bar and side notches. The header sees to the top. */
+export default function SafePage({ children }) {
+  const { left, right, bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.page, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

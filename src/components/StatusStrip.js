@@ -1,0 +1,94 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clearHint } from '../checklists/cursor';
+import { isComplete, latestConfirmed, openItems } from '../checklists/progress';
+import { autoResetText } from '../checklists/resets';
+import { unconfirmItem } from '../checklists/ticks';
+import useAnnouncement from '../hooks/useAnnouncement';
+import { useList } from '../hooks/useStore';
+import { useStyles } from '../hooks/useTheme';
+import useTimer from '../hooks/useTimer';
+import { apply } from '../services/store';
+import { BAR_TEXT_SCALE, column } from '../utils/theme';
+import { moment } from '../utils/wording';
+import AppText from './AppText';
+import Row from './Row';
+import Touchable from './Touchable';
+
+const HINT_MS = 3000;
+const HEIGHT = 60;
+
+function statusLine(list, latest, now) {
+  if (isComplete(list))
+    return latest.confirmedAt && `Done ${moment(Date.parse(latest.confirmedAt), now, 'at ')}`;
+  if (list.autoReset) return autoResetText(list.autoReset, now);
+  return list.items.length ? `${openItems(list).length} to go` : 'No items yet';
+}
+
+/** Hints, the reset notice, "You're set" and Undo share one strip of fixed height, so none of them moves a row. */
+export default function StatusStrip({ listId }) {
+  const styles = useStyles(sheet);
+  const { fontScale } = useWindowDimensions();
+  const [isSet, latest, line, hint] = useList(listId, (list, state) => {
+    const item = latestConfirmed(list);
+    return [isComplete(list), item, statusLine(list, item, state.now), state.hint];
+  });
+  useTimer(hint, HINT_MS, () => apply(clearHint));
+  useAnnouncement(hint?.text ?? (isSet ? "You're set" : null));
+  const tone = isSet ? 'onMint' : 'text';
+
+  return (
+    <View style={styles.place}>
+      <Row
+        style={[
+          styles.strip,
+          isSet && styles.set,
+          { height: HEIGHT * Math.min(Math.max(fontScale, 1), BAR_TEXT_SCALE) },
+        ]}
+      >
+        <View aria-live="polite" style={styles.words}>
+          {isSet && (
+            <AppText size={18} bold inBar tone={tone} numberOfLines={1}>
+              {"You're set"}
+            </AppText>
+          )}
+          <AppText size={isSet ? 12 : 14} bold={Boolean(hint)} inBar tone={tone} numberOfLines={2}>
+            {hint?.text ?? line}
+          </AppText>
+        </View>
+        {latest && (
+          <Touchable
+            once
+            aria-label={`Undo ${latest.title}`}
+            onPress={() => apply(unconfirmItem, { listId, itemId: latest.id })}
+            style={styles.undo}
+          >
+            <AppText size={14} bold inBar centered tone="primary" numberOfLines={2}>
+              {`Undo “${latest.title}”`}
+            </AppText>
+          </Touchable>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const sheet = (colors) =>
+  StyleSheet.create({
+    place: { ...column, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8 },
+    strip: {
+      paddingLeft: 16,
+      paddingRight: 6,
+      borderRadius: 18,
+      overflow: 'hidden',
+      backgroundColor: colors.tint,
+    },
+    set: { backgroundColor: colors.mint },
+    words: { flex: 1 },
+    undo: {
+      width: '46%',
+      maxWidth: 260,
+      paddingHorizontal: 10,
+      borderRadius: 12,
+      backgroundColor: colors.card,
+    },
+  });
