@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useStyles } from '../hooks/useTheme';
 import { BAR_TEXT_SCALE } from '../utils/theme';
@@ -8,7 +9,7 @@ const TONES = ['text', 'muted', 'primary', 'onPrimary', 'done', 'danger', 'onMin
 export const lineHeightOf = (size) => Math.round(size * 1.3);
 
 /** `tone` names a colour of the theme. Text `inBar` stops growing early, to leave room for the content. */
-export default function AppText({ size = 16, tone = 'text', bold, centered, inBar, style, ...props }) {
+function AppText({ size = 16, tone = 'text', bold, centered, inBar, style, ...props }) {
   const styles = useStyles(sheet);
   return (
     <Text
@@ -18,6 +19,9 @@ export default function AppText({ size = 16, tone = 'text', bold, centered, inBa
     />
   );
 }
+
+// Most of the text around a tick doesn't change with it.
+export default memo(AppText);
 
 const sheet = (colors) =>
   StyleSheet.create({

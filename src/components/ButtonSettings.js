@@ -3,7 +3,7 @@ import { preference } from '../checklists/preferences';
 import { useStore } from '../hooks/useStore';
 import useTimer from '../hooks/useTimer';
 import { playAction, playConfirmActions } from '../services/feedback';
-import AppText from './AppText';
+import Caption from './Caption';
 import ConfirmFace from './ConfirmFace';
 import PreferenceChips from './PreferenceChips';
 import Section from './Section';
@@ -44,9 +44,7 @@ export default function ButtonSettings({ isLocked }) {
         />
       </Touchable>
       {GROUPS.flatMap(({ name, label, action }) => [
-        <AppText key={label} size={14} bold tone="muted">
-          {label}
-        </AppText>,
+        <Caption key={label} text={label} />,
         <PreferenceChips key={name} name={name} label={label} onChosen={action && (() => preview(action))} />,
       ])}
     </Section>

@@ -12,6 +12,8 @@ import { getState } from '../services/store';
 import ItemRow from './ItemRow';
 
 const NO_POSITION_KEEPING = { disabled: true };
+// Each batch of the first draw costs a layout, so one batch fills a phone's screen.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 const keyOf = (id) => id;
 
 // Draws nothing. It is apart from the list so that following the first open row doesn't redraw the rest.
@@ -59,6 +61,8 @@ export default function ListView({ listId }) {
         testID="item-list"
         data={ids}
         keyExtractor={keyOf}
+        drawDistance={250}
+        overrideProps={FIRST_DRAW}
         renderItem={drawRow}
         initialScrollIndex={firstOpen > 0 ? firstOpen : undefined}
         maintainVisibleContentPosition={NO_POSITION_KEEPING}

@@ -2,6 +2,7 @@ import { coordinatesText, readCoordinates } from '../checklists/geography';
 import useOffline from '../hooks/useOffline';
 import AppText from './AppText';
 import Banner from './Banner';
+import Caption from './Caption';
 import DraftField from './DraftField';
 import PillButton from './PillButton';
 import PlaceMap, { hasMap } from './PlaceMap';
@@ -28,6 +29,7 @@ export default function PlaceChooser({ draft }) {
 
   return (
     <Section title="Place" note={hasMap ? 'Tap the map or drag the pin to move it.' : NO_MAP}>
+      <Caption text="Search" />
       <PlaceSearchField isOffline={isOffline} onPlace={choosePlace} />
       {hasMap ? (
         <>
@@ -37,13 +39,16 @@ export default function PlaceChooser({ draft }) {
           <PlaceMap place={place} radiusM={settings.radiusM} onPlace={choosePlace} />
         </>
       ) : (
-        <DraftField
-          label="Coordinates"
-          placeholder="Latitude, longitude"
-          keyboardType="numbers-and-punctuation"
-          value={place ? coordinatesText(place) : ''}
-          onSave={typePlace}
-        />
+        <>
+          <Caption text="Coordinates" />
+          <DraftField
+            label="Coordinates"
+            placeholder="Latitude, longitude"
+            keyboardType="numbers-and-punctuation"
+            value={place ? coordinatesText(place) : ''}
+            onSave={typePlace}
+          />
+        </>
       )}
       <AppText aria-live="polite" bold>
         {place ? `Pin: ${place.label}` : 'No place chosen yet'}

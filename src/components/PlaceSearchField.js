@@ -20,7 +20,7 @@ export default function PlaceSearchField({ isOffline, onPlace }) {
     <>
       <TextField
         label="Search for a place"
-        placeholder="Search for a place"
+        placeholder="Address or place name"
         returnKeyType="search"
         autoCorrect={false}
         value={text}

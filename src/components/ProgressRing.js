@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors, useStyles } from '../hooks/useTheme';
 import { clamp } from '../utils/immutable';
@@ -5,28 +6,35 @@ import TickMark from './TickMark';
 
 const SIZE = 48;
 
-/** Each half of the ring is a window, and a half ring turns into it. */
+const HalfRing = memo(function HalfRing() {
+  const styles = useStyles(sheet);
+  return (
+    <View style={styles.halfRing}>
+      <View style={styles.ring} />
+    </View>
+  );
+});
+
+// A window on one side of the ring, which a half ring turns into.
+const Side = memo(function Side({ isLeft, degrees }) {
+  const styles = useStyles(sheet);
+  return (
+    <View style={[styles.window, isLeft && styles.left]}>
+      <View style={[styles.turner, { transform: [{ rotate: `${degrees}deg` }] }]}>
+        <HalfRing />
+      </View>
+    </View>
+  );
+});
+
 export default function ProgressRing({ fraction }) {
   const [styles, colors] = [useStyles(sheet), useColors()];
+  const degrees = fraction * 360;
   return (
     <View aria-hidden style={styles.box}>
       <View style={styles.track} />
-      {[0, 1].map((half) => (
-        <View key={half} style={[styles.layer, half === 1 && styles.flipped]}>
-          <View style={styles.window}>
-            <View
-              style={[
-                styles.turner,
-                { transform: [{ rotate: `${clamp(fraction * 360 - half * 180, 0, 180)}deg` }] },
-              ]}
-            >
-              <View style={styles.halfRing}>
-                <View style={styles.ring} />
-              </View>
-            </View>
-          </View>
-        </View>
-      ))}
+      <Side degrees={clamp(degrees, 0, 180)} />
+      <Side isLeft degrees={clamp(degrees - 180, 0, 180)} />
       {fraction === 1 && <TickMark size={SIZE * 0.7} color={colors.done} />}
     </View>
   );
@@ -39,9 +47,8 @@ const sheet = (colors) =>
   StyleSheet.create({
     box: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
     track: { ...circle, borderColor: colors.tint },
-    layer: square,
-    flipped: { transform: [{ rotate: '180deg' }] },
     window: { ...square, left: SIZE / 2, width: SIZE / 2, overflow: 'hidden' },
+    left: { left: 0, transform: [{ rotate: '180deg' }] },
     turner: { ...square, left: -SIZE / 2 },
     halfRing: { ...square, width: SIZE / 2, overflow: 'hidden' },
     ring: { ...circle, borderColor: colors.done },

@@ -5,6 +5,7 @@ import { useList } from '../hooks/useStore';
 import { apply } from '../services/store';
 import { WEEKDAYS } from '../utils/wording';
 import AppText from './AppText';
+import Caption from './Caption';
 import Chips from './Chips';
 import Section from './Section';
 import TimeField from './TimeField';
@@ -29,6 +30,7 @@ export default function ResetRuleEditor({ listId }) {
         nameOf={(kind) => KIND_NAMES[kind]}
         onChange={(kind) => set({ kind })}
       />
+      {rule.kind === 'weekly' && <Caption text="Weekday" />}
       {rule.kind === 'weekly' && (
         <Chips
           label="Weekday"
@@ -40,6 +42,7 @@ export default function ResetRuleEditor({ listId }) {
       )}
       {isScheduled(rule) && (
         <>
+          <Caption text="Time, on the 24-hour clock" />
           <TimeField
             label="Reset time"
             time={rule.time}

@@ -36,6 +36,6 @@ export default function Segments({ label, options, value, onChange, style }) {
 const sheet = (colors) =>
   StyleSheet.create({
     bar: { flexDirection: 'row', borderRadius: 12, backgroundColor: colors.tint },
-    segment: { flex: 1, borderRadius: 12, paddingHorizontal: 3 },
+    segment: { flex: 1, maxWidth: '50%', borderRadius: 12, paddingHorizontal: 3 },
     chosen: { backgroundColor: colors.primary },
   });

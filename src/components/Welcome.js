@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { trialDaysLeft } from '../checklists/entitlement';
 import { useStore } from '../hooks/useStore';
 import { countOf } from '../utils/wording';
@@ -13,6 +13,7 @@ export default function Welcome() {
   return (
     <ScrollArea>
       <View style={styles.intro}>
+        <Image aria-hidden source={require('../assets/icons/app.png')} style={styles.icon} />
         <AppText role="heading" aria-level={2} size={24} bold centered>
           Did I lock the door?
         </AppText>
@@ -41,4 +42,7 @@ export default function Welcome() {
   );
 }
 
-const styles = StyleSheet.create({ intro: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: 8 } });
+const styles = StyleSheet.create({
+  icon: { width: 72, height: 72, borderRadius: 18, alignSelf: 'center' },
+  intro: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: 8 },
+});

@@ -7,6 +7,8 @@ import { actionProps, onKeys } from '../utils/controls';
 import { touchProps } from '../utils/touch';
 
 const SLOP = 10;
+// Long enough that neither a quick tap nor the start of a scroll is drawn as a press.
+const PRESS_SHOWS_MS = 60;
 
 /**
  * Makes a view the control for an item, by finger, keyboard and screen reader, in either view.
@@ -28,14 +30,19 @@ export default function useItemTaps({ listId, item, view, scroll, isDisabled, an
   const activate = item.confirmed ? unconfirm : confirm;
 
   function cancel() {
+    clearTimeout(touch.current?.timer);
     touch.current = null;
     setPressedId(null);
   }
 
   function down(point) {
-    if (isDisabled || scroll.isMoving()) return cancel();
-    touch.current = { ...point, itemId: item.id };
-    setPressedId(item.id);
+    cancel();
+    if (isDisabled || scroll.isMoving()) return;
+    touch.current = {
+      ...point,
+      itemId: item.id,
+      timer: setTimeout(() => setPressedId(item.id), PRESS_SHOWS_MS),
+    };
   }
 
   function move({ id, x, y }) {

@@ -14,6 +14,8 @@ export const touchProps = ({ down, move, up, cancel, activate }) => ({
     lastPointerUpAt = event.timeStamp;
     up(pointOf(event));
   },
+  // Spares the mouse events that a browser makes up after a touch.
+  onTouchEnd: (event) => event.cancelable && event.preventDefault(),
   onPointerCancel: cancel,
   onPointerLeave: cancel,
   // Screen readers send a click with no click count, and some send pointer events before it.
