@@ -1,8 +1,9 @@
 import { memo, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { useStyles } from '../hooks/useTheme';
 import { actionProps, onKeys } from '../utils/controls';
+import DragArea from './DragArea';
 import IconButton from './IconButton';
 import PillButton from './PillButton';
 import Row from './Row';
@@ -34,7 +35,7 @@ function RowContent({ id, name, drawRow, controls }) {
   return (
     <>
       <Row style={styles.line}>
-        <GestureDetector gesture={pan}>
+        <DragArea gesture={pan}>
           <View collapsable={false}>
             <IconButton
               icon="menu"
@@ -48,7 +49,7 @@ function RowContent({ id, name, drawRow, controls }) {
               {...actionProps({ moveUp: ['Move up', up], moveDown: ['Move down', down] })}
             />
           </View>
-        </GestureDetector>
+        </DragArea>
         {drawRow(id)}
       </Row>
       {showsButtons && (

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { useStyles } from '../hooks/useTheme';
 import { actionProps, onKeys } from '../utils/controls';
 import { clamp } from '../utils/immutable';
 import { TARGET } from '../utils/theme';
+import DragArea from './DragArea';
 
 const KNOB = 28;
 
@@ -22,7 +23,7 @@ export default function Slider({ label, valueText, value, min, max, step, onChan
   const filled = clamp((value - min) / (max - min), 0, 1) * length;
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <DragArea gesture={gesture} isSideways>
       <View
         accessible
         tabIndex={0}
@@ -42,7 +43,7 @@ export default function Slider({ label, valueText, value, min, max, step, onChan
         </View>
         <View style={[styles.knob, { left: filled }]} />
       </View>
-    </GestureDetector>
+    </DragArea>
   );
 }
 

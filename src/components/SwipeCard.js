@@ -1,8 +1,9 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ADVANCE_MS } from '../checklists/cursor';
+import DragArea from './DragArea';
 
 const START = 12;
 const FAR_ENOUGH = 56;
@@ -39,8 +40,8 @@ export default function SwipeCard({ index, onSwipe, style, children }) {
 
   const motion = useAnimatedStyle(() => ({ transform: [{ translateX: x.value }] }));
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <DragArea gesture={pan} isSideways>
       <Animated.View style={[style, motion]}>{children}</Animated.View>
-    </GestureDetector>
+    </DragArea>
   );
 }

@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { noteAccess, removeFence, saveFence } from '../checklists/fences';
-import { locationNotice, notificationNotice } from '../checklists/notices';
-import { findList } from '../checklists/state';
+import { notificationNotice } from '../checklists/notices';
 import AlertCard from '../components/AlertCard';
 import AlertSettings from '../components/AlertSettings';
 import Banner from '../components/Banner';
@@ -14,35 +12,21 @@ import PlaceChooser from '../components/PlaceChooser';
 import ScrollArea from '../components/ScrollArea';
 import { useAccessBanners } from '../hooks/useBanners';
 import useFenceDraft from '../hooks/useFenceDraft';
+import useFenceSaving from '../hooks/useFenceSaving';
 import useProGate from '../hooks/useProGate';
-import useRules from '../hooks/useRules';
 import { useList, useStore } from '../hooks/useStore';
-import { askForAccess } from '../services/access';
 import { askToNotify, canNotify } from '../services/notifications';
-import { apply, getState } from '../services/store';
 import { systemSettingsLink } from '../services/systemSettings';
 
 const TEST_MESSAGES = [
   { title: 'This is how your alert sounds', body: 'A real one names the items still open.' },
 ];
 
-function Picker({ listId, saved, navigation }) {
+function Picker({ listId, saved }) {
   const draft = useFenceDraft(saved);
   const banners = useAccessBanners(() => saved);
-  const { attempt, tell, dialog } = useRules();
+  const { save, remove, close, shortfall, dialog } = useFenceSaving(listId);
   const [test, setTest] = useState(null);
-  const [shortfall, setShortfall] = useState(null);
-  // Permission prompts take a while, and the user may have left by then.
-  const close = () => navigation.isFocused() && navigation.goBack();
-
-  async function saveDraft() {
-    if (!draft.place) return tell('Choose a place first: search for it, or use your current position.');
-    apply(noteAccess, await askForAccess());
-    if (!attempt(saveFence, { listId, ...draft.place, ...draft.settings })) return;
-    const state = getState();
-    if (findList(state, listId)?.geo.armed && state.access.servicesOn) close();
-    else setShortfall(locationNotice(state));
-  }
 
   async function startTest() {
     await askToNotify();
@@ -51,20 +35,12 @@ function Picker({ listId, saved, navigation }) {
 
   return (
     <>
-      <Page title="Location" footer={<PillButton once label="Save" onPress={saveDraft} />}>
+      <Page title="Location" footer={<PillButton once label="Save" onPress={() => save(draft)} />}>
         <ScrollArea>
           {!shortfall && banners.map((banner, index) => <Banner key={index} {...banner} />)}
           <PlaceChooser draft={draft} />
           <AlertSettings settings={draft.settings} onChange={draft.change} onTest={startTest} />
-          {saved && (
-            <PillButton
-              once
-              look="soft"
-              icon="trash-2"
-              label="Remove location"
-              onPress={() => attempt(removeFence, { listId }) && close()}
-            />
-          )}
+          {saved && <PillButton once look="soft" icon="trash-2" label="Remove location" onPress={remove} />}
         </ScrollArea>
       </Page>
       <MessageDialog {...dialog} />
@@ -74,10 +50,7 @@ function Picker({ listId, saved, navigation }) {
           message={shortfall}
           closeLabel="OK"
           action={systemSettingsLink}
-          onClose={() => {
-            setShortfall(null);
-            close();
-          }}
+          onClose={close}
         />
       )}
       {test && (
@@ -93,11 +66,11 @@ function Picker({ listId, saved, navigation }) {
   );
 }
 
-export default function LocationScreen({ route, navigation }) {
+export default function LocationScreen({ route }) {
   const { listId } = route.params;
   const isPro = useStore((state) => state.isPro);
   const list = useList(listId, ({ geo }) => ({ geo }));
   useProGate(isPro);
   if (!isPro) return null;
-  return list ? <Picker listId={listId} saved={list.geo} navigation={navigation} /> : <MissingChecklist />;
+  return list ? <Picker listId={listId} saved={list.geo} /> : <MissingChecklist />;
 }

@@ -6,7 +6,7 @@ const SHARED = {
     muted: '#4d6270',
     outline: '#728592',
     onPrimary: '#ffffff',
-    done: '#0b7a5c',
+    done: '#096b51',
     doneSoft: '#e4f9f1',
     danger: '#b3261e',
     warningSoft: '#fff3d1',
