@@ -1,0 +1,148 @@
+import { checklist, daily, stored } from '../support/data.js';
+import { middleOf } from '../support/touch.mjs';
+import { expect, test } from './app.mjs';
+
+const start = (app, fields) => app.open(stored([checklist(fields)]));
+const scrollTop = (app) => app.list.evaluate((list) => list.scrollTop);
+
+test('a tick lands when the finger lifts, and only a double-tap takes it away', async ({ app }) => {
+  await start(app);
+  await app.finger.down(await middleOf(app.row('Item 1')));
+  await expect(app.count).toHaveText('0 / 4');
+  await app.finger.up();
+  await app.tap(app.row('Item 2'), 2);
+  await app.pause();
+  await app.tap(app.row('Item 1'));
+  await expect(app.text('Double-tap to unconfirm')).toBeVisible();
+  await expect(app.count).toHaveText('2 / 4');
+  await app.pause();
+  await app.tap(app.row('Item 1'), 3);
+  await expect(app.row('Item 1')).not.toBeChecked();
+  await expect(app.row('Item 2')).toBeChecked();
+});
+
+test('fast taps on different rows all count, and nothing moves, even when saving fails', async ({
+  app,
+  page,
+}) => {
+  await start(app, { size: 5 });
+  const rows = [1, 2, 3, 4, 5].map((number) => app.row(`Item ${number}`));
+  const points = await Promise.all(rows.map(middleOf));
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Full');
+    };
+  });
+  await app.finger.taps(points, 40);
+  await expect(app.count).toHaveText('5 / 5');
+  await expect(app.text('aren’t saved yet')).toBeVisible();
+  expect(await Promise.all(rows.map(middleOf))).toEqual(points);
+});
+
+test('a double-tap on Undo takes back one item', async ({ app, page }) => {
+  await start(app, { confirmed: 3 });
+  await app.tap(page.getByRole('button', { name: 'Undo Item 3' }), 2);
+  await app.pause();
+  await expect(app.count).toHaveText('2 / 4');
+});
+
+test('neither a scroll, a sideways slide nor the touch that stops a fling confirms', async ({ app }) => {
+  await start(app, { size: 100 });
+  const point = await middleOf(app.row('Item 6'));
+  await app.finger.slide(point, -120, 0);
+  await app.finger.slide(point, 0, -400, { steps: 5, stepMs: 10 });
+  await app.list.evaluate((list) => new Promise((resolve) => list.addEventListener('scroll', resolve)));
+  await app.finger.taps([point]);
+  await app.pause();
+  expect(await scrollTop(app)).toBeGreaterThan(400);
+  await expect(app.count).toHaveText('0 / 100');
+  await app.pause();
+  await app.finger.taps([point]);
+  await expect(app.count).toHaveText('1 / 100');
+});
+
+test('recycled rows show their own item’s state', async ({ app, page }) => {
+  const list = checklist({ size: 100 });
+  list.items.forEach(
+    (item, index) => index % 3 === 2 && Object.assign(item, { confirmed: true, confirmedAt: list.createdAt }),
+  );
+  await app.open(stored([list]));
+  for (const number of [30, 61, 100, 45, 1]) {
+    await app.list.evaluate((view, top) => (view.scrollTop = top), (number - 3) * 73);
+    await expect(app.row(`Item ${number}`)).toBeInViewport();
+    const rows = await page
+      .getByRole('checkbox')
+      .evaluateAll((all) => all.map((row) => [row.ariaLabel, row.ariaChecked]));
+    for (const [label, checked] of rows) expect(checked).toBe(String(label.match(/\d+/)[0] % 3 === 0));
+  }
+});
+
+for (const [size, confirmed, above] of [
+  [100, 60, null],
+  [100, 99, 'Item 95'],
+  [4, 3, 'Item 1'],
+]) {
+  test(`with ${confirmed} of ${size} confirmed, it opens on the first open item`, async ({ app }) => {
+    await start(app, { size, confirmed });
+    await expect(app.row(`Item ${confirmed + 1}`)).toBeInViewport({ ratio: 0.95 });
+    if (above) await expect(app.row(above)).toBeInViewport();
+  });
+}
+
+test('sequential mode keeps the first open row in view', async ({ app }) => {
+  await start(app, { size: 30, sequential: true });
+  for (let number = 1; number <= 10; number += 1) {
+    const row = app.row(`Item ${number}`);
+    await expect(row).toBeInViewport({ ratio: 0.95 });
+    await app.pause();
+    await app.doubleTap(row);
+    await expect(app.count).toHaveText(`${number} / 30`);
+  }
+});
+
+test('a reset while the list is on screen goes back to the first item', async ({ app, page }) => {
+  await page.clock.install({ time: '2027-01-06T05:50Z' });
+  await start(app, {
+    size: 60,
+    confirmed: 40,
+    resetRule: daily('06:00'),
+    at: Date.parse('2027-01-06T05:00Z'),
+  });
+  await expect(app.row('Item 41')).toBeInViewport();
+  await app.pause();
+  await page.clock.fastForward('10:00');
+  await expect(app.text('Reset at 06:00, was 40 / 60')).toBeVisible();
+  await expect(app.row('Item 1')).toBeInViewport();
+});
+
+test('the keyboard alone closes a shop of 60 items', async ({ app, page }) => {
+  await start(app, { size: 60 });
+  await app.row('Item 1').focus();
+  for (let number = 1; number < 60; number += 1) {
+    await page.keyboard.press('Space');
+    await expect(app.row(`Item ${number + 1}`)).toBeAttached();
+    await page.keyboard.press(number % 2 ? 'Tab' : 'ArrowDown');
+    await expect(app.row(`Item ${number + 1}`)).toBeFocused();
+  }
+  await page.keyboard.press('Enter');
+  await expect(app.count).toHaveText('60 / 60');
+});
+
+test('the mouse and a screen reader’s click work too', async ({ app }) => {
+  await start(app);
+  await app.row('Item 1').click();
+  await app.pause();
+  await app.row('Item 2').evaluate((row) => row.click());
+  await expect(app.count).toHaveText('2 / 4');
+});
+
+test('two browser tabs keep each other’s ticks', async ({ app, page, context }) => {
+  await start(app);
+  const other = await context.newPage();
+  await other.goto('/');
+  await other.getByRole('checkbox', { name: 'Item 2' }).tap();
+  await expect(app.count).toHaveText('1 / 4');
+  await page.bringToFront();
+  await app.tap(app.row('Item 1'));
+  await expect(other.getByTestId('progress-count')).toHaveText('2 / 4');
+});

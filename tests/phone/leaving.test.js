@@ -1,0 +1,212 @@
+import {
+  checklist,
+  daily,
+  DAY,
+  fence,
+  manyLists,
+  metresNorth,
+  ON_OPEN,
+  stored,
+  trialFrom,
+} from '../support/data';
+import { device } from './support/device';
+import { deliver } from './support/geofences';
+import {
+  act,
+  kill,
+  launch,
+  leaveAndReturn,
+  mount,
+  moveTo,
+  NOW,
+  onDisk,
+  pass,
+  setAppState,
+  startHeadless,
+} from './support/phone';
+import { count, press, row, screen, sees, tap } from './support/user';
+
+const [HERE, AWAY] = [metresNorth(0), metresNorth(500)];
+const posted = () => device.notifications.posted;
+const start = (fields, options) =>
+  launch(stored([checklist({ at: NOW, confirmed: 3, geo: fence(), ...fields })], options));
+const watched = () =>
+  (device.regions ?? []).map(
+    ({ identifier }) => onDisk('checklists').find(({ id }) => id === identifier)?.name,
+  );
+
+async function walk(...positions) {
+  for (const position of positions) await moveTo(position);
+}
+
+describe('with the app closed', () => {
+  test('acceptance 7: leaving with an item open gives one notification in the chosen style, and none once all are confirmed', async () => {
+    await start({ geo: fence({ alertStyle: 'urgent' }) });
+    await kill();
+    await moveTo(AWAY);
+    expect(device.process.library).toBeUndefined();
+    expect(posted()).toMatchObject([
+      { title: 'Lockup: 1 item still open', body: 'Item 4', sound: 'alert_urgent.wav' },
+    ]);
+
+    await moveTo(HERE);
+    await launch();
+    await tap(row('Item 4'));
+    await setAppState('background');
+    await kill();
+    await moveTo(AWAY);
+    expect([posted().length, onDisk('checklists')[0].geo.exited]).toEqual([1, true]);
+  });
+
+  test('three starts far from the fence give no alert', async () => {
+    device.position = AWAY;
+    await start();
+    await startHeadless();
+    await launch();
+    expect([posted(), sees('Before you go'), watched()]).toEqual([[], false, ['Lockup']]);
+  });
+
+  test('exit, restart, exit gives one alert; coming back and leaving gives a second in its place', async () => {
+    await start();
+    await kill();
+    await moveTo(AWAY);
+    await startHeadless();
+    expect(posted()).toHaveLength(1);
+    await walk(HERE, AWAY);
+    expect([posted().length, device.notifications.tray.size]).toEqual([2, 1]);
+  });
+
+  test('yesterday’s ticks don’t silence today’s alert', async () => {
+    await start({ confirmed: 4, resetRule: daily('06:00') });
+    await kill();
+    jest.setSystemTime(NOW + DAY);
+    await moveTo(AWAY);
+    expect(posted()).toMatchObject([{ body: 'Item 1 · Item 2 · Item 3 · Item 4' }]);
+  });
+
+  test('the task never runs the on-open reset, but a screen that inherits its runtime does', async () => {
+    await start({ size: 1, resetRule: ON_OPEN });
+    await tap(row('Item 1'));
+    await pass(100);
+    await kill();
+    await moveTo(AWAY);
+    expect([posted(), onDisk('checklists')[0].items[0].confirmed]).toEqual([[], true]);
+    await mount('active');
+    expect(count()).toBe('0 / 1');
+  });
+
+  test('after the trial the task stays quiet and drops its regions', async () => {
+    await start({}, { entitlement: trialFrom(6, NOW) });
+    await kill();
+    jest.setSystemTime(NOW + 2 * DAY);
+    await moveTo(AWAY);
+    expect([posted(), device.regions, onDisk('checklists')[0].geo.armed]).toEqual([[], null, false]);
+  });
+
+  test('after a failed read the task writes nothing and keeps its regions', async () => {
+    await start();
+    await kill();
+    Object.assign(device.storage, { failsRead: () => true, writes: [] });
+    await moveTo(AWAY);
+    expect([device.storage.writes, watched()]).toEqual([[], ['Lockup']]);
+  });
+
+  test('an error, or an Exit whose state is unknown, is not an exit', async () => {
+    await start();
+    await startHeadless();
+    await deliver({ data: null, error: { message: 'failed' } });
+    await deliver({ data: { eventType: 2, region: { ...device.regions[0], state: 0 } } });
+    expect([posted(), onDisk('checklists')[0].geo.exited]).toEqual([[], false]);
+  });
+
+  test('Gentle changed to Siren uses Siren’s channel and file', async () => {
+    await start({ geo: fence({ alertStyle: 'gentle' }) });
+    await leaveAndReturn(() => walk(AWAY, HERE));
+    for (const name of ['Edit', 'Change location']) await press(name);
+    await press('Siren', 'radio');
+    await press('Save');
+    await leaveAndReturn(() => moveTo(AWAY));
+    expect(posted().map(({ sound }) => sound)).toEqual(['alert_gentle.wav', 'alert_siren.wav']);
+  });
+
+  test('tapping the notification opens its checklist, from a cold start or another screen', async () => {
+    const lists = manyLists(2, 2, { at: NOW, geo: fence() });
+    const tapOn = ({ id }) => ({ notification: { request: { identifier: id } } });
+    const tab = () => screen().getByRole('tab', { name: /List \d/, selected: true });
+    device.notifications.lastTap = tapOn(lists[1]);
+    await launch(stored(lists));
+    expect(tab()).toBe(screen().getByRole('tab', { name: 'List 2' }));
+    await press('Settings');
+    await act(() => device.process.tapListeners.forEach((listener) => listener(tapOn(lists[0]))));
+    await pass(1000);
+    expect(tab()).toBe(screen().getByRole('tab', { name: 'List 1' }));
+  });
+});
+
+describe('with the app open', () => {
+  test('the alert loops at the chosen volume until Stop', async () => {
+    await start({ geo: fence({ alertStyle: 'alarm', volume: 0.35 }) });
+    await moveTo(AWAY);
+    expect([sees('Lockup: 1 item still open'), posted()]).toEqual([true, []]);
+    expect([...device.audio.playing]).toEqual([{ file: 'alert_alarm.wav', volume: 0.35, isLooping: true }]);
+    await press('Stop');
+    expect([
+      sees('Before you go'),
+      device.audio.playing.size,
+      device.audio.mode.playsInSilentModeIOS,
+    ]).toEqual([false, 0, false]);
+  });
+
+  test('a loop does not come back after the app has been away', async () => {
+    await start({ geo: fence({ alertStyle: 'siren' }) });
+    await moveTo(AWAY);
+    await leaveAndReturn();
+    expect([sees('Before you go'), device.audio.playing.size]).toEqual([true, 0]);
+  });
+
+  test('taps racing with exits on slow storage lose no tick', async () => {
+    await start({ size: 10, confirmed: 0 });
+    device.storage.delayMs = 70;
+    for (let number = 1; number <= 10; number += 1) {
+      const region = { ...device.regions[0], state: 1 + (number % 2) };
+      await act(() => void deliver({ data: { region } }));
+      await tap(screen().getAllByRole('checkbox', { includeHiddenElements: true })[number - 1]);
+      await pass(25);
+    }
+    await pass(5000);
+    await launch();
+    expect(count()).toBe('10 / 10');
+  });
+
+  test.each([
+    ['"while using"', { granted: 'whileUsing' }],
+    ['a system that refuses the regions', { refusesRegions: true }],
+  ])('under %s a banner says so, and the watcher alerts on a clear fix only', async (_, location) => {
+    Object.assign(device.location, location);
+    await start();
+    expect([sees(/only while the app is open/), device.regions]).toEqual([true, null]);
+    await moveTo(metresNorth(500, 900));
+    expect(sees('Before you go')).toBe(false);
+    await leaveAndReturn(() => expect(device.process.watchers.size).toBe(0));
+    await moveTo(AWAY);
+    expect([sees('Before you go'), device.process.watchers.size]).toEqual([true, 1]);
+  });
+});
+
+test('the registered regions follow deactivation, deletion, expiry and purchase', async () => {
+  await launch(stored(manyLists(3, 3, { at: NOW, geo: fence() }), { entitlement: trialFrom(6, NOW) }));
+  expect(watched()).toEqual(['List 1', 'List 2', 'List 3']);
+  await press('Library');
+  await press('Active: List 2', 'switch');
+  expect(watched()).toEqual(['List 1', 'List 3']);
+  await press('Edit List 2');
+  expect(sees(/alert is idle/)).toBe(true);
+  for (const name of ['Done', 'Delete List 3', /^Delete$/]) await press(name);
+  expect(watched()).toEqual(['List 1']);
+  await leaveAndReturn(() => jest.setSystemTime(NOW + 2 * DAY));
+  expect(device.regions).toBeNull();
+  for (const name of ['New checklist', 'Buy Pro']) await press(name);
+  expect(watched()).toEqual(['List 1']);
+  await leaveAndReturn(() => Object.assign(device, { regions: null }));
+  expect(watched()).toEqual(['List 1']);
+});

@@ -1,0 +1,74 @@
+import * as fc from 'fast-check';
+import { crossFence, dismissLeaving, noteAccess, saveFence } from '../../src/checklists/fences';
+import { sideOf } from '../../src/checklists/geography';
+import { deleteList, setActive } from '../../src/checklists/library';
+import { checklist, fence, HOME, metresNorth } from '../support/data';
+import { appWith } from './support/app';
+
+function atHome() {
+  const app = appWith([checklist({ geo: fence() })]);
+  app.do(noteAccess, { location: 'always' });
+  app.do(crossFence, { side: 'inside' });
+  return app;
+}
+
+test.each([
+  [0, 10, 'inside'],
+  [190, 65, 'inside'],
+  [500, 10, 'outside'],
+  [230, 65, null],
+  [500, 2000, null],
+  [0, 2000, null],
+  [500, null, null],
+])('a fix %i m from a 200 m fence, good to %s m, is %s', (metres, accuracy, side) => {
+  expect(sideOf({ ...HOME, radius: 200 }, metresNorth(metres, accuracy))).toBe(side);
+});
+
+test('a fence works across the date line', () => {
+  expect(
+    sideOf(
+      { latitude: 0, longitude: 179.9995, radius: 200 },
+      { latitude: 0, longitude: -179.9995, accuracy: 5 },
+    ),
+  ).toBe('inside');
+});
+
+test('any run of events and restarts alerts once for each turn from inside to outside', () => {
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom('inside', 'outside', 'restart'), { maxLength: 40 }), (events) => {
+      const app = appWith([checklist({ geo: fence() })]);
+      let alerts = 0;
+      for (const side of events) {
+        if (side === 'restart') app.restart();
+        else app.do(crossFence, { side });
+        alerts += app.state.leavingIds.length;
+        app.do(dismissLeaving, { listIds: [app.list.id] });
+      }
+      const sides = events.filter((event) => event !== 'restart').join(' ');
+      expect(alerts).toBe(sides.split('inside outside').length - 1);
+    }),
+  );
+});
+
+test.each([
+  ['was moved', (app) => app.do(saveFence, fence(metresNorth(5000))), 0],
+  ['was inactive for a time', (app) => [false, true].map((isActive) => app.do(setActive, { isActive })), 0],
+  [
+    'lost permission for a time',
+    (app) => ['denied', 'always'].map((location) => app.do(noteAccess, { location })),
+    0,
+  ],
+  ['only changed its sound', (app) => app.do(saveFence, fence({ alertStyle: 'siren' })), 1],
+])('"outside" after a fence %s', (_, change, alerts) => {
+  const app = atHome();
+  change(app);
+  app.do(crossFence, { side: 'outside' });
+  expect(app.state.leavingIds).toHaveLength(alerts);
+});
+
+test('an alert goes with its checklist', () => {
+  const app = atHome();
+  app.do(crossFence, { side: 'outside' });
+  app.do(deleteList);
+  expect(app.state.leavingIds).toEqual([]);
+});
