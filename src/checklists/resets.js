@@ -1,6 +1,6 @@
 import { mapSame, patch } from '../utils/immutable';
 import { toIso } from '../utils/wallClock';
-import { dayAndTime, moment, WEEKDAYS } from '../utils/wording';
+import { dayAndTime, moment } from '../utils/wording';
 import { boundariesAround, isScheduled } from './boundaries';
 import { confirmedCount, untick } from './progress';
 
@@ -51,7 +51,7 @@ export const nextResetText = (rule, now) => dayAndTime(boundariesAround(rule, no
 
 export function ruleSummary(rule, now) {
   if (!isScheduled(rule)) return rule.kind === 'onOpen' ? 'Resets on app open' : 'No automatic reset';
-  const rhythm = rule.kind === 'daily' ? 'Daily' : `${WEEKDAYS[rule.weekday]}s`;
+  const rhythm = rule.kind === 'daily' ? 'Daily' : 'Weekly';
   return `${rhythm} · resets ${nextResetText(rule, now)}`;
 }
 

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ADVANCE_MS, continueAdvance, cursorIndex, stepCursor } from '../checklists/cursor';
+import useIsTight from '../hooks/useIsTight';
 import useScrollGuard from '../hooks/useScrollGuard';
 import { useList, useStore } from '../hooks/useStore';
 import useTimer from '../hooks/useTimer';
@@ -19,28 +20,29 @@ function AdvanceClock() {
 }
 
 export default function ButtonView({ listId }) {
-  const [item, index, total] = useList(listId, (list, state) => {
+  // Not the item itself, so that a tick redraws the button alone.
+  const [itemId, title, index, total] = useList(listId, (list, state) => {
     const at = cursorIndex(state, list);
-    return [list.items[at], at, list.items.length];
+    return [list.items[at]?.id, list.items[at]?.title, at, list.items.length];
   });
-  const { height, fontScale } = useWindowDimensions();
+  const isTight = useIsTight();
   const scroll = useScrollGuard();
-  if (!item) return null;
+  if (!itemId) return null;
   return (
     <View style={styles.view}>
       <ScrollView {...scroll.props} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <SwipeCard index={index} onSwipe={step} style={styles.card}>
           <ConfirmButton
             listId={listId}
-            item={item}
+            itemId={itemId}
             place={`${index + 1} of ${total}`}
             scroll={scroll}
-            isCompact={height / fontScale < 700}
+            isCompact={isTight}
             onStep={step}
           />
         </SwipeCard>
       </ScrollView>
-      <Pager title={item.title} index={index} total={total} onStep={step} />
+      <Pager title={title} index={index} total={total} onStep={step} />
       <AdvanceClock />
     </View>
   );

@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showList } from '../checklists/library';
 import { activeLists } from '../checklists/tabs';
+import useIsTight from '../hooks/useIsTight';
 import { useStore } from '../hooks/useStore';
 import { apply } from '../services/store';
 import { column } from '../utils/theme';
@@ -8,10 +10,11 @@ import Segments from './Segments';
 
 const tabsOf = (state) => (state.isPro ? activeLists(state.checklists) : []);
 
-export default function ChecklistTabs({ listId }) {
+function ChecklistTabs({ listId }) {
   const ids = useStore((state) => tabsOf(state).map((list) => list.id));
   const names = useStore((state) => tabsOf(state).map((list) => list.name));
-  if (!ids.length) return null;
+  const fewest = useIsTight() ? 2 : 1;
+  if (ids.length < fewest) return null;
   const options = ids.map((id, index) => ({ id, name: names[index] }));
   return (
     <View style={styles.bar}>
@@ -25,4 +28,6 @@ export default function ChecklistTabs({ listId }) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { ...column, paddingHorizontal: 12, paddingBottom: 8 } });
+export default memo(ChecklistTabs);
+
+const styles = StyleSheet.create({ bar: { ...column, paddingHorizontal: 12, paddingVertical: 4 } });

@@ -1,16 +1,15 @@
 import { useRef } from 'react';
 import { preference } from '../checklists/preferences';
 import useItemTaps from '../hooks/useItemTaps';
-import { useStore } from '../hooks/useStore';
+import { useItem, useStore } from '../hooks/useStore';
 import { confirmedLine } from '../utils/wording';
 import ConfirmFace from './ConfirmFace';
 
-export default function ConfirmButton({ listId, item, place, scroll, isCompact, onStep }) {
+export default function ConfirmButton({ listId, itemId, place, scroll, isCompact, onStep }) {
   const mark = useRef(null);
-  const [look, line] = useStore((state) => [
-    preference(state, 'buttonStyle'),
-    item.confirmed ? confirmedLine(item, state.now) : 'Tap to confirm',
-  ]);
+  const item = useItem(listId, itemId, (found) => found);
+  const [look, now] = useStore((state) => [preference(state, 'buttonStyle'), state.now]);
+  const line = item.confirmed ? confirmedLine(item, now) : 'Tap to confirm';
   const [previous, next] = [() => onStep(-1), () => onStep(1)];
   const { props, isPressed } = useItemTaps({
     listId,

@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useColors, useStyles } from '../hooks/useTheme';
 import AppText from './AppText';
 import ConfirmMark from './ConfirmMark';
+import Row from './Row';
 
+// The button's text is large to begin with.
+const TEXT_SCALE = 1.6;
 const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 function toneOf(look, isConfirmed) {
@@ -26,6 +29,16 @@ export default function ConfirmFace({
   const tone = toneOf(look, isConfirmed);
   const confirmedStyle = look === 'minimal' ? styles.minimalConfirmed : styles.confirmed;
   const sizes = isCompact ? [24, 18] : [32, 24];
+  // Where room is short the mark joins the last line, so that the title comes first.
+  const mark = (
+    <ConfirmMark
+      ref={markRef}
+      size={isCompact ? 36 : 96}
+      color={colors[tone]}
+      tickColor={look === 'minimal' ? colors.card : colors.mint}
+      isTicked={isConfirmed}
+    />
+  );
 
   return (
     <View
@@ -45,26 +58,23 @@ export default function ConfirmFace({
           style={[styles.gradient, isConfirmed && styles.hidden]}
         />
       )}
-      <ConfirmMark
-        ref={markRef}
-        size={isCompact ? 48 : 96}
-        color={colors[tone]}
-        tickColor={look === 'minimal' ? colors.card : colors.mint}
-        isTicked={isConfirmed}
-      />
+      {!isCompact && mark}
       <AppText
         size={sizes[title.length > 30 ? 1 : 0]}
         bold
         centered
         tone={tone}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={TEXT_SCALE}
         style={styles.text}
       >
         {title}
       </AppText>
-      <AppText centered tone={tone} maxFontSizeMultiplier={1.6} style={styles.text}>
-        {line}
-      </AppText>
+      <Row style={styles.text}>
+        {isCompact && mark}
+        <AppText centered tone={tone} maxFontSizeMultiplier={TEXT_SCALE}>
+          {line}
+        </AppText>
+      </Row>
     </View>
   );
 }
@@ -81,7 +91,7 @@ const sheet = (colors) =>
       userSelect: 'none',
       cursor: 'pointer',
     },
-    compact: { gap: 4, padding: 12 },
+    compact: { gap: 8, padding: 16 },
     classic: {
       borderRadius: 18,
       backgroundColor: colors.deep[0],

@@ -45,6 +45,8 @@ const sheet = (colors) =>
       gap: 20,
       padding: 24,
       borderRadius: 18,
+      borderWidth: 1,
+      borderColor: colors.isDark ? colors.outline : colors.card,
       backgroundColor: colors.card,
     },
     content: { gap: 12 },

@@ -4,11 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors, useStyles } from '../hooks/useTheme';
 import { column } from '../utils/theme';
 
-export default function HeaderBand({ children }) {
+export default function HeaderBand({ isSlim, children }) {
   const [styles, colors] = [useStyles(sheet), useColors()];
   const { top } = useSafeAreaInsets();
   return (
-    <LinearGradient colors={colors.gradient} style={[styles.band, { paddingTop: top + 10 }]}>
+    <LinearGradient
+      colors={colors.gradient}
+      style={[styles.band, { paddingTop: top + (isSlim ? 4 : 10), paddingBottom: isSlim ? 6 : 12 }]}
+    >
       <View style={styles.card}>{children}</View>
     </LinearGradient>
   );
@@ -18,7 +21,7 @@ const sheet = (colors) =>
   StyleSheet.create({
     band: {
       paddingHorizontal: 12,
-      paddingBottom: 12,
+
       borderBottomLeftRadius: 24,
       borderBottomRightRadius: 24,
     },

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { preference } from '../checklists/preferences';
+import useIsTight from '../hooks/useIsTight';
 import { useStore } from '../hooks/useStore';
 import AppText from './AppText';
 import HeaderBand from './HeaderBand';
@@ -8,19 +10,20 @@ import IconButton from './IconButton';
 import ProgressSummary from './ProgressSummary';
 import Row from './Row';
 
-export default function HomeHeader({ listId }) {
+function HomeHeader({ listId }) {
   const navigation = useNavigation();
   const appName = useStore((state) => preference(state, 'appName'));
+  const isTight = useIsTight();
   return (
-    <HeaderBand>
+    <HeaderBand isSlim={isTight}>
       <Row style={styles.top}>
         <AppText
           role="heading"
-          size={appName.length > 14 ? 18 : 22}
+          size={isTight || appName.length > 14 ? 18 : 22}
           bold
           inBar
           tone="primary"
-          numberOfLines={2}
+          numberOfLines={isTight ? 1 : 2}
           style={styles.name}
         >
           {appName}
@@ -28,12 +31,14 @@ export default function HomeHeader({ listId }) {
         <IconButton icon="layers" label="Library" onPress={() => navigation.navigate('Library')} />
         <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
       </Row>
-      {listId && <ProgressSummary listId={listId} />}
+      {listId && <ProgressSummary listId={listId} isTight={isTight} />}
     </HeaderBand>
   );
 }
 
+export default memo(HomeHeader);
+
 const styles = StyleSheet.create({
   top: { gap: 0, paddingLeft: 12 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

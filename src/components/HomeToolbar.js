@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { switchView } from '../checklists/cursor';
 import { resetList } from '../checklists/ticks';
 import { apply } from '../services/store';
 import { column } from '../utils/theme';
 import Dialog from './Dialog';
+import IconButton from './IconButton';
 import PillButton from './PillButton';
 import Row from './Row';
 import Segments from './Segments';
@@ -14,6 +15,11 @@ const VIEWS = [
   { id: 'button', name: 'Button' },
   { id: 'list', name: 'List' },
 ];
+
+function Tool({ icon, ...props }) {
+  const isNarrow = useWindowDimensions().width < 360;
+  return isNarrow ? <IconButton soft icon={icon} {...props} /> : <PillButton inBar look="soft" {...props} />;
+}
 
 export default function HomeToolbar({ listId, mode }) {
   const navigation = useNavigation();
@@ -33,8 +39,8 @@ export default function HomeToolbar({ listId, mode }) {
         onChange={(id) => apply(switchView, { mode: id })}
         style={styles.views}
       />
-      <PillButton inBar look="soft" label="Edit" onPress={() => navigation.navigate('Editor', { listId })} />
-      <PillButton inBar look="soft" label="Reset" onPress={() => setResetId(listId)} />
+      <Tool icon="edit-2" label="Edit" onPress={() => navigation.navigate('Editor', { listId })} />
+      <Tool icon="rotate-ccw" label="Reset" onPress={() => setResetId(listId)} />
       {resetId && (
         <Dialog
           title="Reset this checklist?"

@@ -1,9 +1,9 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isOutOfTurn } from '../checklists/progress';
-import { findItem } from '../checklists/state';
+import { findList } from '../checklists/state';
 import useItemTaps from '../hooks/useItemTaps';
-import { useList } from '../hooks/useStore';
+import { useItem } from '../hooks/useStore';
 import { useColors, useStyles } from '../hooks/useTheme';
 import { column, stripedCard } from '../utils/theme';
 import { confirmedLine } from '../utils/wording';
@@ -23,21 +23,11 @@ const LINE_TONES = { confirmed: 'done', next: 'primary' };
 
 // Each row reads its own item from the store, so a tick redraws that row and not the list.
 function ItemRow({ listId, itemId, fontScale, scroll, focus }) {
-  const { item, look, isDisabled, line } = useList(listId, (list, { now }) => {
-    const found = findItem(list, itemId);
-    if (!found) return {};
+  const [item, look, isDisabled, line] = useItem(listId, itemId, (found, state) => {
+    const list = findList(state, listId);
     const foundLook = lookOf(list, found);
-    return {
-      item: found,
-      look: foundLook,
-      isDisabled: isOutOfTurn(list, found),
-      line: LINES[foundLook] ?? confirmedLine(found, now),
-    };
+    return [found, foundLook, isOutOfTurn(list, found), LINES[foundLook] ?? confirmedLine(found, state.now)];
   });
-  return item ? <ItemCard {...{ listId, item, look, isDisabled, line, fontScale, scroll, focus }} /> : null;
-}
-
-function ItemCard({ listId, item, look, isDisabled, line, fontScale, scroll, focus }) {
   const [styles, colors] = [useStyles(sheet), useColors()];
   const { props, isPressed } = useItemTaps({
     listId,

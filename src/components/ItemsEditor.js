@@ -2,10 +2,9 @@ import { useCallback, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import uuid from 'react-native-uuid';
 import { deleteItem, moveItem, renameItem } from '../checklists/editing';
-import { findItem } from '../checklists/state';
 import useRules from '../hooks/useRules';
 import { ScrollAreaContext } from '../hooks/useScrollArea';
-import { useList } from '../hooks/useStore';
+import { useItem, useList } from '../hooks/useStore';
 import { apply } from '../services/store';
 import DraftField from './DraftField';
 import IconButton from './IconButton';
@@ -14,7 +13,7 @@ import ReorderList from './ReorderList';
 import Section from './Section';
 
 function ItemFields({ listId, itemId, attempt }) {
-  const title = useList(listId, (list) => findItem(list, itemId)?.title ?? '');
+  const title = useItem(listId, itemId, (item) => item.title);
   return (
     <>
       <DraftField

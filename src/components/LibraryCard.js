@@ -31,24 +31,26 @@ function LibraryCard({ list, isLocked, now, actions }) {
             onChange={(isActive) => actions.activate(list, isActive)}
             style={styles.toggle}
           />
-          <IconButton
-            icon={isLocked ? 'eye' : 'edit-2'}
-            label={`${isLocked ? 'View' : 'Edit'} ${list.name}`}
-            onPress={() => actions.open(list)}
-          />
-          <IconButton
-            once
-            icon="copy"
-            label={`Duplicate ${list.name}`}
-            onPress={() => actions.duplicate(list)}
-          />
-          <IconButton
-            once
-            icon="trash-2"
-            tone="danger"
-            label={`Delete ${list.name}`}
-            onPress={() => actions.askToDelete(list)}
-          />
+          <Row style={styles.controls}>
+            <IconButton
+              icon={isLocked ? 'eye' : 'edit-2'}
+              label={`${isLocked ? 'View' : 'Edit'} ${list.name}`}
+              onPress={() => actions.open(list)}
+            />
+            <IconButton
+              once
+              icon="copy"
+              label={`Duplicate ${list.name}`}
+              onPress={() => actions.duplicate(list)}
+            />
+            <IconButton
+              once
+              icon="trash-2"
+              tone="danger"
+              label={`Delete ${list.name}`}
+              onPress={() => actions.askToDelete(list)}
+            />
+          </Row>
         </Row>
       </View>
     </View>

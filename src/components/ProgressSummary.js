@@ -7,7 +7,7 @@ import AppText from './AppText';
 import ProgressRing from './ProgressRing';
 import Row from './Row';
 
-export default function ProgressSummary({ listId }) {
+export default function ProgressSummary({ listId, isTight }) {
   const [name, confirmed, total, rule] = useList(listId, (list, { now }) => [
     list.name,
     confirmedCount(list),
@@ -17,7 +17,7 @@ export default function ProgressSummary({ listId }) {
   const spoken = `${confirmed} of ${total} confirmed`;
   useAnnouncement(spoken);
   return (
-    <Row style={styles.summary}>
+    <Row style={[styles.summary, isTight && styles.tight]}>
       <ProgressRing fraction={ringFraction(confirmed, total)} />
       <View style={styles.words}>
         <Row spread>
@@ -28,7 +28,7 @@ export default function ProgressSummary({ listId }) {
             testID="progress-count"
             aria-live="polite"
             aria-label={spoken}
-            size={24}
+            size={isTight ? 18 : 24}
             bold
             inBar
             style={styles.count}
@@ -36,7 +36,7 @@ export default function ProgressSummary({ listId }) {
             {`${confirmed} / ${total}`}
           </AppText>
         </Row>
-        <AppText size={12} tone="muted" inBar numberOfLines={2}>
+        <AppText size={12} tone="muted" inBar numberOfLines={isTight ? 1 : 2}>
           {rule}
         </AppText>
       </View>
@@ -46,6 +46,7 @@ export default function ProgressSummary({ listId }) {
 
 const styles = StyleSheet.create({
   summary: { gap: 12, paddingHorizontal: 12, paddingBottom: 10 },
+  tight: { gap: 8, paddingHorizontal: 8, paddingBottom: 2 },
   words: { flex: 1 },
   count: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -1,6 +1,9 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import useReorder from '../hooks/useReorder';
 import ReorderRow from './ReorderRow';
+
+const FIRST_SCREENFUL = 12;
 
 /** Rows that can be dragged or moved by buttons. `rows` is `[{ id, name }]`, and `drawRow(id)` should be stable. */
 export default function ReorderList({ rows, drawRow, onMove }) {
@@ -8,9 +11,11 @@ export default function ReorderList({ rows, drawRow, onMove }) {
     rows.map((row) => row.id),
     onMove,
   );
+  // A long list shows its first rows at once, and the rest a moment later.
+  const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
   return (
     <View>
-      {rows.map(({ id, name }, index) => (
+      {rows.slice(0, drawn).map(({ id, name }, index) => (
         <ReorderRow
           key={id}
           id={id}

@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { clearHint } from '../checklists/cursor';
 import { isComplete, latestConfirmed, openItems } from '../checklists/progress';
 import { autoResetText } from '../checklists/resets';
@@ -8,14 +9,13 @@ import { useList } from '../hooks/useStore';
 import { useStyles } from '../hooks/useTheme';
 import useTimer from '../hooks/useTimer';
 import { apply } from '../services/store';
-import { BAR_TEXT_SCALE, column } from '../utils/theme';
+import { column } from '../utils/theme';
 import { moment } from '../utils/wording';
 import AppText from './AppText';
 import Row from './Row';
 import Touchable from './Touchable';
 
 const HINT_MS = 3000;
-const HEIGHT = 60;
 
 function statusLine(list, latest, now) {
   if (isComplete(list))
@@ -25,9 +25,8 @@ function statusLine(list, latest, now) {
 }
 
 /** Hints, the reset notice, "You're set" and Undo share one strip of fixed height, so none of them moves a row. */
-export default function StatusStrip({ listId }) {
+function StatusStrip({ listId }) {
   const styles = useStyles(sheet);
-  const { fontScale } = useWindowDimensions();
   const [isSet, latest, line, hint] = useList(listId, (list, state) => {
     const item = latestConfirmed(list);
     return [isComplete(list), item, statusLine(list, item, state.now), state.hint];
@@ -38,13 +37,7 @@ export default function StatusStrip({ listId }) {
 
   return (
     <View style={styles.place}>
-      <Row
-        style={[
-          styles.strip,
-          isSet && styles.set,
-          { height: HEIGHT * Math.min(Math.max(fontScale, 1), BAR_TEXT_SCALE) },
-        ]}
-      >
+      <Row style={[styles.strip, isSet && styles.set]}>
         <View aria-live="polite" style={styles.words}>
           {isSet && (
             <AppText size={18} bold inBar tone={tone} numberOfLines={1}>
@@ -72,10 +65,13 @@ export default function StatusStrip({ listId }) {
   );
 }
 
+export default memo(StatusStrip);
+
 const sheet = (colors) =>
   StyleSheet.create({
-    place: { ...column, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8 },
+    place: { ...column, paddingHorizontal: 12, paddingVertical: 4 },
     strip: {
+      height: 60,
       paddingLeft: 16,
       paddingRight: 6,
       borderRadius: 18,

@@ -1,5 +1,5 @@
 import { useRef, useSyncExternalStore } from 'react';
-import { findList } from '../checklists/state';
+import { findItem, findList } from '../checklists/state';
 import { getState, subscribe } from '../services/store';
 
 function isShallowEqual(a, b) {
@@ -19,12 +19,19 @@ export function useStore(select) {
   });
 }
 
-/** Selects from one checklist. Once that is deleted the last value stays, as its screen may still be closing. */
-export function useList(listId, select) {
+// Once what `find` looks for is deleted the last value stays, as its view may still be closing.
+function useWhileFound(find, select) {
   const last = useRef();
   return useStore((state) => {
-    const list = findList(state, listId);
-    if (list) last.current = select(list, state);
+    const found = find(state);
+    if (found) last.current = select(found, state);
     return last.current;
   });
 }
+
+/** Selects with `(list, state)`. */
+export const useList = (listId, select) => useWhileFound((state) => findList(state, listId), select);
+
+/** Selects with `(item, state)`. */
+export const useItem = (listId, itemId, select) =>
+  useWhileFound((state) => findItem(findList(state, listId), itemId), select);

@@ -52,9 +52,9 @@ export default function ChecklistScreen() {
           {/* Below the items, a banner that comes or goes moves no row. */}
           {banners}
           {!isSideways && strip}
+          <ChecklistTabs listId={listId} />
         </View>
       </View>
-      <ChecklistTabs listId={listId} />
     </SafePage>
   );
 }

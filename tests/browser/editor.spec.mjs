@@ -119,6 +119,6 @@ test('a reset time is typed, nudged or slid, with the next reset shown live', as
   await app.press('Weekly', 'radio');
   await app.press('Sun', 'radio');
   await app.press('Done');
-  await expect(app.text(/Sundays · resets Sun,? 10 Jan 00:05/)).toBeVisible();
+  await expect(app.text(/Weekly · resets Sun,? 10 Jan 00:05/)).toBeVisible();
   await expect(app.count).toHaveText('2 / 4');
 });

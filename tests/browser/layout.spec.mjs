@@ -1,4 +1,5 @@
 import { manyLists, stored } from '../support/data.js';
+import { doubleText } from '../support/largeText.mjs';
 import { expect, test } from './app.mjs';
 
 const LONG_TITLE = 'The side gate by the bins is bolted top and bottom and the key is on its hook ok';
@@ -48,5 +49,22 @@ for (const [name, viewport] of Object.entries(SCREENS)) {
       await app.pause();
       expect(await undersized(page), path).toEqual([]);
     }
+  });
+}
+
+for (const view of ['button', 'list']) {
+  test(`at 320 wide with 200% text, an 80-character item can be read and confirmed in ${view} view`, async ({ app, page }) => {
+    await page.setViewportSize(SCREENS['a small phone']);
+    await app.open(stored(manyLists(5, 5, { titles: [LONG_TITLE] }), { view }));
+    const title = app.text(LONG_TITLE);
+    await title.waitFor();
+    await page.evaluate(doubleText);
+    await expect(title).toBeInViewport({ ratio: 0.4 });
+    const { x, y } = await title.boundingBox();
+    await app.finger.taps([{ x: x + 20, y: y + 20 }]);
+    await expect(app.count).toHaveText('1 / 1');
+    await page.evaluate(doubleText);
+    await expect(app.text("You're set")).toBeInViewport({ ratio: 1 });
+    expect(await undersized(page)).toEqual([]);
   });
 }
