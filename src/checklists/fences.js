@@ -61,14 +61,22 @@ export const removeFence = (state, { listId }, now) => editList(state, listId, n
 /**
  * Notes which side of a fence the device is on, and raises an alert when "inside" turns to "outside" with an
  * item open. Both platforms repeat the current side at every start, so "outside" alone means nothing.
+ * An exit that `isLate`, having happened unwatched, alerts only if it came after the last reset.
  */
-export function crossFence(state, { listId, side }, now) {
+export function crossFence(state, { listId, side, isLate }, now) {
   const list = findList(state, listId);
-  if (!isWatched(list) || isInside(list.geo) === (side === 'inside')) return state;
-  const fields = side === 'inside' ? { lastInsideAt: toIso(now), exited: false } : { exited: true };
-  const crossed = changeList(state, listId, () => withFence(list, fields));
-  if (side === 'inside' || !openItems(list).length) return crossed;
-  return { ...crossed, leavingIds: [...state.leavingIds.filter((id) => id !== listId), listId] };
+  if (!isWatched(list)) return state;
+  const marked = (fields) =>
+    changeList(dismissLeaving(state, { listIds: [listId] }), listId, () => withFence(list, fields));
+  const wasSeenSinceReset =
+    isInside(list.geo) && Date.parse(list.geo.lastInsideAt) >= Date.parse(list.lastResetAt);
+
+  if (side === 'inside')
+    return wasSeenSinceReset ? state : marked({ lastInsideAt: toIso(now), exited: false });
+  if (!isInside(list.geo)) return state;
+  const left = marked({ exited: true });
+  const alerts = openItems(list).length > 0 && (!isLate || wasSeenSinceReset);
+  return alerts ? { ...left, leavingIds: [...left.leavingIds, listId] } : left;
 }
 
 export function dismissLeaving(state, { listIds }) {

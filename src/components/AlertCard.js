@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import useAlertSound from '../hooks/useAlertSound';
+import useAnnouncement from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import Banner from './Banner';
 import DialogCard from './DialogCard';
@@ -9,6 +10,7 @@ import DialogCard from './DialogCard';
 export default function AlertCard({ title, messages, alertStyle, volume, warning, onStop, testID }) {
   const stop = useRef(null);
   useAlertSound(alertStyle, volume);
+  useAnnouncement(messages.map((message) => `${message.title}. ${message.body}`).join(' '), true);
   useEffect(() => {
     Keyboard.dismiss();
     stop.current?.focus?.();
@@ -18,7 +20,7 @@ export default function AlertCard({ title, messages, alertStyle, volume, warning
       testID={testID}
       role="alertdialog"
       aria-label={title}
-      aria-live="assertive"
+
       title={title}
       buttons={[{ label: 'Stop', onPress: onStop, ref: stop }]}
     >

@@ -8,7 +8,7 @@ import Row from './Row';
 /** Draws nothing without `text`. `action` is the props of a PillButton. */
 export default function Banner({ text, action }) {
   const styles = useStyles(sheet);
-  useAnnouncement(text);
+  useAnnouncement(text, true);
   if (!text) return null;
   return (
     <Row wrap style={styles.banner}>

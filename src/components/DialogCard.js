@@ -8,7 +8,7 @@ import Row from './Row';
 export default function DialogCard({ title, message, buttons, children, ...props }) {
   const styles = useStyles(sheet);
   return (
-    <View style={styles.scrim} aria-modal>
+    <View style={styles.scrim} accessibilityViewIsModal>
       <View style={styles.card} {...props}>
         <ScrollView contentContainerStyle={styles.content}>
           {title && (

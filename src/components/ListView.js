@@ -27,7 +27,7 @@ function KeepTurnInView({ listId, list, scroll }) {
     if (!row) return;
     const top = list.current.getAbsoluteLastScrollOffset();
     if (row.y >= top - 1 && row.y + row.height <= top + list.current.getWindowSize().height) return;
-    scroll.push();
+    scroll.jump();
     list.current.scrollToOffset({ offset: row.y, animated });
   });
   return null;
@@ -44,8 +44,10 @@ export default function ListView({ listId }) {
   const rewinds = useStore((state) => state.rewinds);
   const [rewindsAtStart] = useState(rewinds);
   useEffect(() => {
-    if (rewinds !== rewindsAtStart) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [rewinds, rewindsAtStart]);
+    if (rewinds === rewindsAtStart || list.current.getAbsoluteLastScrollOffset() === 0) return;
+    scroll.jump();
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [rewinds, rewindsAtStart, scroll]);
 
   const drawRow = useCallback(
     ({ item }) => (

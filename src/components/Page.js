@@ -35,8 +35,8 @@ export default function Page({ title, action, footer, children }) {
       </SafePage>
       {unsaved.isAsking && (
         <Dialog
-          title="Leave without this text?"
-          message="Some of what you typed can’t be saved as it is. The reason is shown under it."
+          title="Leave without saving?"
+          message="Some of what you entered isn’t saved, and would be lost."
           closeLabel="Keep editing"
           onClose={unsaved.stay}
           action={{ label: 'Leave', look: 'destructive', onPress: unsaved.leave }}

@@ -11,8 +11,12 @@ import Problem from './Problem';
 import Section from './Section';
 
 const NO_MAP = 'There is no map in this build. Use your current position, or type the coordinates.';
-const NO_FIX =
-  'Your position isn’t available. Check that location is on and allowed, or choose the place another way.';
+const FIX_PROBLEMS = {
+  failed:
+    'Your position isn’t available. Check that location is on and allowed, or choose the place another way.',
+  vague:
+    'Your position is only approximate. Leaving alerts need precise location: turn it on in system settings.',
+};
 
 export default function PlaceChooser({ draft }) {
   const { place, settings, locating, choosePlace, locate } = draft;
@@ -59,7 +63,7 @@ export default function PlaceChooser({ draft }) {
         label={locating === 'busy' ? 'Finding you…' : 'Use current position'}
         onPress={locate}
       />
-      <Problem text={locating === 'failed' && NO_FIX} />
+      <Problem text={FIX_PROBLEMS[locating]} />
     </Section>
   );
 }

@@ -38,13 +38,20 @@ function StatusStrip({ listId }) {
   return (
     <View style={styles.place}>
       <Row style={[styles.strip, isSet && styles.set]}>
-        <View aria-live="polite" style={styles.words}>
+        <View style={styles.words}>
           {isSet && (
-            <AppText size={18} bold inBar tone={tone} numberOfLines={1}>
+            <AppText aria-live="polite" size={18} bold inBar tone={tone} numberOfLines={1}>
               {"You're set"}
             </AppText>
           )}
-          <AppText size={isSet ? 12 : 14} bold={Boolean(hint)} inBar tone={tone} numberOfLines={2}>
+          <AppText
+            aria-live="polite"
+            size={isSet ? 12 : 14}
+            bold={Boolean(hint)}
+            inBar
+            tone={tone}
+            numberOfLines={2}
+          >
             {hint?.text ?? line}
           </AppText>
         </View>

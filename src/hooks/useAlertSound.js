@@ -4,7 +4,7 @@ import { startAlertSound } from '../services/sound';
 
 /** Plays while mounted, and never after the app has left the screen: Android would resume a loop on return. */
 export default function useAlertSound(style, volume) {
-  const [isWanted, setWanted] = useState(AppState.currentState === 'active');
+  const [isWanted, setWanted] = useState(AppState.currentState !== 'background');
   useEffect(() => {
     const subscription = AppState.addEventListener(
       'change',

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { DEFAULT_FENCE } from '../checklists/fences';
+import { DEFAULT_FENCE, RADIUS } from '../checklists/fences';
 import { coordinatesText } from '../checklists/geography';
 import { currentPosition } from '../services/places';
+import { patch } from '../utils/immutable';
 
 const settingsOf = ({ radiusM, alertStyle, volume }) => ({ radiusM, alertStyle, volume });
 const placeOf = ({ latitude, longitude, label }) => ({
@@ -29,8 +30,9 @@ export default function useFenceDraft(saved) {
     const point = await currentPosition();
     // A slow fix must not move a pin that was placed meanwhile.
     if (choices.current !== before) return;
-    if (point) choosePlace(point);
-    else setLocating('failed');
+    // iOS doesn't report an approximate grant, but its fixes are kilometres wide.
+    if (!point || point.accuracy > RADIUS.max) setLocating(point ? 'vague' : 'failed');
+    else choosePlace(point);
   }, [choosePlace]);
 
   const [isNew] = useState(!saved);
@@ -39,5 +41,6 @@ export default function useFenceDraft(saved) {
   }, [isNew, locate]);
 
   const change = (fields) => setSettings((current) => ({ ...current, ...fields }));
-  return { place, settings, locating, choosePlace, locate, change };
+  const isChanged = Boolean(place) && (!saved || patch(saved, { ...place, ...settings }) !== saved);
+  return { isChanged, place, settings, locating, choosePlace, locate, change };
 }

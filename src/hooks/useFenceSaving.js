@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { noteAccess, removeFence, saveFence } from '../checklists/fences';
 import { locationNotice } from '../checklists/notices';
 import { askForAccess } from '../services/access';
@@ -16,7 +16,9 @@ export default function useFenceSaving(listId) {
     geo?.armed && state.access?.servicesOn ? null : locationNotice(state),
   );
 
+  const isFinished = useRef(false);
   function close() {
+    isFinished.current = true;
     setSaved(false);
     // Permission prompts take a while, and the user may have left by then.
     if (navigation.isFocused()) navigation.goBack();
@@ -33,5 +35,5 @@ export default function useFenceSaving(listId) {
   }
 
   const remove = () => attempt(removeFence, { listId }) && close();
-  return { save, remove, close, shortfall: isSaved && obstacle, dialog };
+  return { save, remove, close, isFinished, shortfall: isSaved && obstacle, dialog };
 }

@@ -7,6 +7,8 @@ import { actionProps, onKeys } from '../utils/controls';
 import { touchProps } from '../utils/touch';
 
 const SLOP = 10;
+// Any longer is a thumb resting on the screen.
+const LONGEST_TAP_MS = 1500;
 // Long enough that neither a quick tap nor the start of a scroll is drawn as a press.
 const PRESS_SHOWS_MS = 60;
 
@@ -55,7 +57,8 @@ export default function useItemTaps({ listId, item, view, scroll, isDisabled, an
     const start = touch.current;
     if (!start || start.id !== point.id) return;
     cancel();
-    if (start.itemId === item.id && !scroll.isMoving() && !isEcho(point)) tap(point.at);
+    const isTap = start.itemId === item.id && point.at - start.at < LONGEST_TAP_MS;
+    if (isTap && !scroll.isMoving() && !isEcho(point)) tap(point.at);
   }
 
   const change = item.confirmed ? { unconfirm: ['Unconfirm', unconfirm] } : { confirm: ['Confirm', confirm] };

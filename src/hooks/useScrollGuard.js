@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { BURST_MS } from '../checklists/taps';
 
 const AT_REST_MS = 150;
 const FLING_OVER_MS = 500;
@@ -7,12 +8,15 @@ function createGuard() {
   let offset = 0;
   let pushedAt = -Infinity;
   let movedAt = -Infinity;
+  let touchedAt = -Infinity;
+  let hasJumped = false;
+  const isInBurst = () => performance.now() - touchedAt < BURST_MS;
 
   const push = () => {
     pushedAt = performance.now();
   };
 
-  // Only a scroll that follows a push counts: a jump to a row has no touch that stops it.
+  // Only a scroll that follows a push counts: the browser's own jump to a focused row has no touch that stops it.
   function onScroll({ nativeEvent: { contentOffset } }) {
     if (contentOffset.y !== offset && performance.now() - pushedAt < FLING_OVER_MS) {
       push();
@@ -21,11 +25,22 @@ function createGuard() {
     offset = contentOffset.y;
   }
 
+  function touch() {
+    hasJumped &&= isInBurst();
+    touchedAt = performance.now();
+  }
+
   return {
-    push,
-    isMoving: () => performance.now() - movedAt < AT_REST_MS,
+    /** Call before the app scrolls. The rest of a burst would land on another row, so it is void. */
+    jump() {
+      push();
+      hasJumped = true;
+    },
+    isMoving: () => performance.now() - movedAt < AT_REST_MS || (hasJumped && isInBurst()),
     props: {
       onScroll,
+      onTouchStart: touch,
+      onPointerDown: touch,
       onTouchMove: push,
       onScrollBeginDrag: push,
       onScrollEndDrag: push,

@@ -15,6 +15,7 @@ import useFenceDraft from '../hooks/useFenceDraft';
 import useFenceSaving from '../hooks/useFenceSaving';
 import useProGate from '../hooks/useProGate';
 import { useList, useStore } from '../hooks/useStore';
+import { useSaveOnLeave } from '../hooks/useUnsavedText';
 import { askToNotify, canNotify } from '../services/notifications';
 import { systemSettingsLink } from '../services/systemSettings';
 
@@ -22,10 +23,15 @@ const TEST_MESSAGES = [
   { title: 'This is how your alert sounds', body: 'A real one names the items still open.' },
 ];
 
+function AskBeforeLeaving({ isSafe }) {
+  useSaveOnLeave(isSafe);
+  return null;
+}
+
 function Picker({ listId, saved }) {
   const draft = useFenceDraft(saved);
   const banners = useAccessBanners(() => saved);
-  const { save, remove, close, shortfall, dialog } = useFenceSaving(listId);
+  const { save, remove, close, isFinished, shortfall, dialog } = useFenceSaving(listId);
   const [test, setTest] = useState(null);
 
   async function startTest() {
@@ -36,6 +42,7 @@ function Picker({ listId, saved }) {
   return (
     <>
       <Page title="Location" footer={<PillButton once label="Save" onPress={() => save(draft)} />}>
+        <AskBeforeLeaving isSafe={() => isFinished.current || !draft.isChanged} />
         <ScrollArea>
           {!shortfall && banners.map((banner, index) => <Banner key={index} {...banner} />)}
           <PlaceChooser draft={draft} />

@@ -7,6 +7,8 @@ import { registerRegions, watchPosition } from './geofencing';
 import { reportSide } from './leaving';
 import { apply, getState, subscribe } from './store';
 
+const RESTART_MS = 5000;
+
 const inTurn = createQueue();
 let isInForeground = false;
 let stopWatching = null;
@@ -16,11 +18,19 @@ const hasFence = (state) => state.checklists.some((list) => list.geo);
 
 const wanted = (state) => JSON.stringify([state.isPro, hasFence(state), watchedRegions(state)]);
 
-function reportFix(fix) {
-  for (const region of watchedRegions(getState())) {
-    const side = sideOf(region, fix);
-    if (side) reportSide(region.identifier, side);
+function startWatcher() {
+  // A fence's first clear fix tells of the time before the watcher ran.
+  const seen = new Set();
+  function reportFix(fix) {
+    for (const { identifier, ...region } of watchedRegions(getState())) {
+      const side = sideOf(region, fix);
+      if (!side) continue;
+      reportSide(identifier, side, !seen.has(identifier));
+      seen.add(identifier);
+    }
   }
+  // iOS ends a watch at any error, even a passing one in a lift.
+  return watchPosition(reportFix, () => setTimeout(() => syncFences(), RESTART_MS));
 }
 
 async function sync(isForced) {
@@ -36,8 +46,7 @@ async function sync(isForced) {
   if (isAlways && !isRegistered) apply(noteAccess, { ...state.access, wasRefused: true });
 
   pauseWatcher();
-  if (isInForeground && regions.length && !(isAlways && isRegistered))
-    stopWatching = await watchPosition(reportFix);
+  if (isInForeground && regions.length && !(isAlways && isRegistered)) stopWatching = await startWatcher();
 }
 
 function pauseWatcher() {

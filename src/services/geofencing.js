@@ -17,13 +17,13 @@ export async function registerRegions(regions) {
 }
 
 /** Resolves to the way to stop, or to null if location is off, which the banner already tells. */
-export function watchPosition(onFix) {
+export function watchPosition(onFix, onError) {
   const options = {
     accuracy: Location.Accuracy.High,
     distanceInterval: 20,
     mayShowUserSettingsDialog: false,
   };
-  return Location.watchPositionAsync(options, ({ coords }) => onFix(coords)).then(
+  return Location.watchPositionAsync(options, ({ coords }) => onFix(coords), onError).then(
     (subscription) => () => subscription.remove(),
     () => null,
   );

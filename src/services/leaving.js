@@ -10,9 +10,9 @@ async function alertInBackground(listId) {
 }
 
 /** Serves both the background task and the position watcher. */
-export async function reportSide(listId, side) {
+export async function reportSide(listId, side, isLate = false) {
   const before = getState().leavingIds;
-  apply(crossFence, { listId, side });
-  const isLeaving = getState().leavingIds !== before;
+  apply(crossFence, { listId, side, isLate });
+  const isLeaving = getState().leavingIds !== before && getState().leavingIds.includes(listId);
   await Promise.all([save(), isLeaving && AppState.currentState !== 'active' && alertInBackground(listId)]);
 }

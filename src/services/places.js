@@ -28,14 +28,14 @@ export const PlaceSearch = {
   },
 };
 
-/** Resolves to a point, or to null if the device won't give one. May ask for permission. */
+/** Resolves to a point and its accuracy, or to null if the device won't give one. May ask for permission. */
 export async function currentPosition() {
   try {
     if (!(await Location.requestForegroundPermissionsAsync()).granted) return null;
     // On the web, the default would accept a fix of any age.
     const fix = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, maximumAge: 0 });
     const { coords } = await withTimeout(fix, FIX_TIMEOUT_MS);
-    return coords ? { latitude: coords.latitude, longitude: coords.longitude } : null;
+    return coords ?? null;
   } catch {
     return null;
   }

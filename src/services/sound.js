@@ -37,7 +37,13 @@ export function preloadSound(id) {
 
 export async function playSound(id) {
   if (!players.has(id)) await preloadSound(id);
-  await players.get(id)?.replayAsync();
+  const player = players.get(id);
+  await player?.replayAsync().catch(() => {
+    // Android releases every player when it remakes the activity, so the next confirm loads a new one.
+    players.delete(id);
+    loading.delete(id);
+    return player.unloadAsync();
+  });
 }
 
 // The audio mode is global, so it is put back for the confirm sounds, which obey the silent switch.

@@ -15,6 +15,9 @@ function inDeviceFormat(name, at) {
   );
 }
 
+// Hermes on Android can write the hour after midnight as 24.
+const clockTime = (at) => inDeviceFormat('clock', at).replace(/^24/, '00');
+
 function dayName(at, now) {
   const [day, today] = [dayAt(at), dayAt(now)];
   const near = NEAR_DAYS[Math.round((day - today) / DAY)];
@@ -22,7 +25,7 @@ function dayName(at, now) {
 }
 
 /** "today 06:00", "tomorrow 06:00" or "Mon 4 Jan 06:00". */
-export const dayAndTime = (at, now) => `${dayName(at, now)} ${inDeviceFormat('clock', at)}`;
+export const dayAndTime = (at, now) => `${dayName(at, now)} ${clockTime(at)}`;
 
 /** As `dayAndTime`, with `todayPrefix` in place of "today". */
 export const moment = (at, now, todayPrefix = '') => dayAndTime(at, now).replace('today ', todayPrefix);

@@ -53,7 +53,10 @@ for (const [name, viewport] of Object.entries(SCREENS)) {
 }
 
 for (const view of ['button', 'list']) {
-  test(`at 320 wide with 200% text, an 80-character item can be read and confirmed in ${view} view`, async ({ app, page }) => {
+  test(`at 320 wide with 200% text, an 80-character item can be read and confirmed in ${view} view`, async ({
+    app,
+    page,
+  }) => {
     await page.setViewportSize(SCREENS['a small phone']);
     await app.open(stored(manyLists(5, 5, { titles: [LONG_TITLE] }), { view }));
     const title = app.text(LONG_TITLE);

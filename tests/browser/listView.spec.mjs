@@ -100,6 +100,17 @@ test('sequential mode keeps the first open row in view', async ({ app }) => {
   }
 });
 
+test('mashing one spot confirms one item, though the next row scrolls under the finger', async ({ app }) => {
+  await start(app, { size: 8, sequential: true });
+  await app.finger.taps(
+    await Promise.all([1, 2, 3, 4, 5, 6].map((number) => middleOf(app.row(`Item ${number}`)))),
+  );
+  await app.pause();
+  await app.finger.taps(Array(10).fill(await middleOf(app.row('Item 7'))), 150);
+  await expect(app.row('Item 8')).toBeInViewport({ ratio: 0.95 });
+  await expect(app.count).toHaveText('7 / 8');
+});
+
 test('a reset while the list is on screen goes back to the first item', async ({ app, page }) => {
   await page.clock.install({ time: '2027-01-06T05:50Z' });
   await start(app, {

@@ -193,6 +193,42 @@ describe('with the app open', () => {
   });
 });
 
+describe('under "while using"', () => {
+  beforeEach(() => Object.assign(device.location, { granted: 'whileUsing' }));
+
+  test.each([
+    ['minutes', 600_000, true],
+    ['a reset', DAY, false],
+  ])(
+    'an exit noticed %s later alerts only about the ticks that the user left with',
+    async (_, away, alerts) => {
+      await start({ resetRule: daily('06:00') });
+      await kill();
+      jest.setSystemTime(NOW + away);
+      device.position = AWAY;
+      await launch();
+      expect([sees('Before you go'), onDisk('checklists')[0].geo.exited]).toEqual([alerts, true]);
+    },
+  );
+
+  test('the watcher starts again after an error', async () => {
+    await start();
+    device.process.failWatch();
+    await pass(6000);
+    await moveTo(AWAY);
+    expect(sees('Before you go')).toBe(true);
+  });
+});
+
+test('an alert that couldn’t be sent waits for the app, unless the user has come back', async () => {
+  device.notifications.granted = false;
+  await start();
+  await leaveAndReturn(() => walk(AWAY, HERE));
+  expect(sees('Before you go')).toBe(false);
+  await leaveAndReturn(() => moveTo(AWAY));
+  expect(sees('Before you go')).toBe(true);
+});
+
 test('the registered regions follow deactivation, deletion, expiry and purchase', async () => {
   await launch(stored(manyLists(3, 3, { at: NOW, geo: fence() }), { entitlement: trialFrom(6, NOW) }));
   expect(watched()).toEqual(['List 1', 'List 2', 'List 3']);

@@ -113,6 +113,19 @@ test('a build with no Maps key works, and has no map on Android only', async () 
   expect(savedFence()).toMatchObject({ ...HOME, armed: true });
 });
 
+test('a position kilometres wide places no pin, and says why', async () => {
+  device.position = metresNorth(0, 4000);
+  await openPicker();
+  expect([sees(/only approximate/), sees('No place chosen yet')]).toEqual([true, true]);
+});
+
+test('going back with unsaved changes asks first', async () => {
+  await openPicker(fence());
+  await press('Siren', 'radio');
+  for (const name of ['Back', 'Keep editing', 'Save']) await press(name);
+  expect([savedFence().alertStyle, sees('Edit checklist')]).toEqual(['siren', true]);
+});
+
 // iOS doesn't report an approximate grant.
 if (Platform.OS === 'android') {
   test('an approximate grant leaves the fence disarmed, and says why', async () => {

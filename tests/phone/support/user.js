@@ -14,8 +14,9 @@ const touchAt = (y) => ({
   nativeEvent: { identifier: 0, pageX: 200, pageY: y, timestamp: performance.now() },
 });
 
-async function tap(element, { slide = 0 } = {}) {
+async function tap(element, { slide = 0, holdMs = 0 } = {}) {
   await fire(element, 'touchStart', touchAt(300));
+  if (holdMs) await pass(holdMs);
   await fire(element, 'touchEnd', touchAt(300 + slide));
 }
 

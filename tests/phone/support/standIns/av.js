@@ -5,8 +5,10 @@ const InterruptionModeIOS = { MixWithOthers: 0, DoNotMix: 1, DuckOthers: 2 };
 async function createAsync(file, { volume = 1, isLooping = false } = {}) {
   if (volume < 0 || volume > 1) throw new RangeError('Volume value must be between 0.0 and 1.0');
   const playback = { file, volume, isLooping };
+  let isReleased = false;
   async function play() {
-    if (device.audio.fails || device.appState === 'background') throw new Error('No audio focus');
+    isReleased ||= device.audio.fails;
+    if (isReleased || device.appState === 'background') throw new Error('Can’t play');
     device.felt.push(file);
     device.audio.playing.add(playback);
   }

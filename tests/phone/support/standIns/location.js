@@ -39,9 +39,11 @@ module.exports = {
     return { coords: device.position };
   },
 
-  async watchPositionAsync(options, listener) {
+  async watchPositionAsync(options, listener, onError) {
     requireFix();
     owner.watchers.add(listener);
+    // iOS ends the watch with its first error.
+    owner.failWatch = () => owner.watchers.delete(listener) && onError?.('Location unknown');
     Promise.resolve().then(() => listener({ coords: device.position }));
     return { remove: () => owner.watchers.delete(listener) };
   },
