@@ -5,7 +5,6 @@ import useScrollGuard from '../hooks/useScrollGuard';
 import { useList, useStore } from '../hooks/useStore';
 import useTimer from '../hooks/useTimer';
 import { apply } from '../services/store';
-import { column } from '../utils/theme';
 import ConfirmButton from './ConfirmButton';
 import Pager from './Pager';
 import SwipeCard from './SwipeCard';
@@ -49,7 +48,7 @@ export default function ButtonView({ listId }) {
 }
 
 const styles = StyleSheet.create({
-  view: { ...column, flex: 1 },
+  view: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: 12, paddingVertical: 4 },
   card: { flexGrow: 1 },
 });

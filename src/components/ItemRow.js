@@ -5,7 +5,7 @@ import { findList } from '../checklists/state';
 import useItemTaps from '../hooks/useItemTaps';
 import { useItem } from '../hooks/useStore';
 import { useColors, useStyles } from '../hooks/useTheme';
-import { column, stripedCard } from '../utils/theme';
+import { stripedCard } from '../utils/theme';
 import { confirmedLine } from '../utils/wording';
 import AppText, { lineHeightOf } from './AppText';
 import TickMark from './TickMark';
@@ -42,32 +42,30 @@ function ItemRow({ listId, itemId, fontScale, scroll, focus }) {
   const lines = fontScale > 1.1 ? 2 : 1;
 
   return (
-    <View style={styles.slot}>
-      <View
-        ref={ref}
-        role="checkbox"
-        aria-checked={item.confirmed}
-        aria-disabled={isDisabled}
-        aria-label={`${item.title}, ${line}`}
-        {...props}
-        style={[styles.row, styles[look], isPressed && styles.pressed]}
-      >
-        <View style={[styles.box, item.confirmed && styles.ticked, look === 'waiting' && styles.idleBox]}>
-          {item.confirmed && <TickMark size={BOX} color={colors.onMint} />}
-        </View>
-        <View style={styles.words}>
-          <AppText size={18} bold tone={look === 'waiting' ? 'muted' : 'text'}>
-            {item.title}
-          </AppText>
-          <AppText
-            size={14}
-            tone={LINE_TONES[look] ?? 'muted'}
-            numberOfLines={lines}
-            style={lines > 1 && { minHeight: lines * lineHeightOf(14) * fontScale }}
-          >
-            {line}
-          </AppText>
-        </View>
+    <View
+      ref={ref}
+      role="checkbox"
+      aria-checked={item.confirmed}
+      aria-disabled={isDisabled}
+      aria-label={`${item.title}, ${line}`}
+      {...props}
+      style={[styles.row, styles[look], isPressed && styles.pressed]}
+    >
+      <View style={[styles.box, item.confirmed && styles.ticked, look === 'waiting' && styles.idleBox]}>
+        {item.confirmed && <TickMark size={BOX} color={colors.onMint} />}
+      </View>
+      <View style={styles.words}>
+        <AppText size={18} bold tone={look === 'waiting' ? 'muted' : 'text'}>
+          {item.title}
+        </AppText>
+        <AppText
+          size={14}
+          tone={LINE_TONES[look] ?? 'muted'}
+          numberOfLines={lines}
+          style={lines > 1 && { minHeight: lines * lineHeightOf(14) * fontScale }}
+        >
+          {line}
+        </AppText>
       </View>
     </View>
   );
@@ -77,9 +75,10 @@ export default memo(ItemRow);
 
 const sheet = (colors) =>
   StyleSheet.create({
-    slot: { ...column, paddingHorizontal: 12, paddingVertical: 4 },
     row: {
       ...stripedCard(colors),
+      marginHorizontal: 12,
+      marginVertical: 4,
       flexDirection: 'row',
       alignItems: 'center',
       gap: 12,

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import { firstOpenIndex } from '../checklists/progress';
 import { findList } from '../checklists/state';
@@ -15,6 +15,7 @@ const NO_POSITION_KEEPING = { disabled: true };
 // Each batch of the first draw costs a layout, so one batch fills a phone's screen.
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 const keyOf = (id) => id;
+const openingIndex = (listId) => Math.max(0, firstOpenIndex(findList(getState(), listId)));
 
 // Draws nothing. It is apart from the list so that following the first open row doesn't redraw the rest.
 function KeepTurnInView({ listId, list, scroll }) {
@@ -35,19 +36,23 @@ function KeepTurnInView({ listId, list, scroll }) {
 
 export default function ListView({ listId }) {
   const ids = useList(listId, (list) => list.items.map((item) => item.id));
-  const [firstOpen] = useState(() => firstOpenIndex(findList(getState(), listId)));
+  const [firstOpen] = useState(() => openingIndex(listId));
   const { fontScale } = useWindowDimensions();
   const list = useRef(null);
   const scroll = useScrollGuard();
   const focus = useRowFocus(ids);
 
-  const rewinds = useStore((state) => state.rewinds);
-  const [rewindsAtStart] = useState(rewinds);
-  useEffect(() => {
-    if (rewinds === rewindsAtStart || list.current.getAbsoluteLastScrollOffset() === 0) return;
+  // Another tab reuses the rows, which is quicker than a new list. It and a reset both start afresh.
+  const start = `${listId} ${useStore((state) => state.rewinds)}`;
+  const shownStart = useRef(start);
+  useLayoutEffect(() => {
+    if (start === shownStart.current) return;
+    shownStart.current = start;
+    const index = openingIndex(listId);
+    if (index === 0 && list.current.getAbsoluteLastScrollOffset() === 0) return;
     scroll.jump();
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [rewinds, rewindsAtStart, scroll]);
+    list.current.scrollToIndex({ index, animated: false });
+  }, [start, listId, scroll]);
 
   const drawRow = useCallback(
     ({ item }) => (
@@ -66,7 +71,7 @@ export default function ListView({ listId }) {
         drawDistance={250}
         overrideProps={FIRST_DRAW}
         renderItem={drawRow}
-        initialScrollIndex={firstOpen > 0 ? firstOpen : undefined}
+        initialScrollIndex={firstOpen || undefined}
         maintainVisibleContentPosition={NO_POSITION_KEEPING}
         contentContainerStyle={styles.content}
         {...scroll.props}

@@ -26,7 +26,7 @@ export default function Touchable({ onPress, once, role = 'button', disabled, st
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', userSelect: 'none' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

@@ -10,6 +10,7 @@ import SafePage from '../components/SafePage';
 import StatusStrip from '../components/StatusStrip';
 import { useHomeBanners } from '../hooks/useBanners';
 import { useStore } from '../hooks/useStore';
+import { column } from '../utils/theme';
 import { deferred, useWarmUp } from './deferred';
 
 const ButtonView = deferred('ButtonView');
@@ -42,12 +43,8 @@ export default function ChecklistScreen() {
           {isSideways && strip}
         </View>
         <View style={styles.fill}>
-          <View style={styles.fill}>
-            {mode === 'list' ? (
-              <ListView key={listId} listId={listId} />
-            ) : (
-              <ButtonView key={listId} listId={listId} />
-            )}
+          <View style={styles.items}>
+            {mode === 'list' ? <ListView listId={listId} /> : <ButtonView key={listId} listId={listId} />}
           </View>
           {/* Below the items, a banner that comes or goes moves no row. */}
           {banners}
@@ -61,6 +58,7 @@ export default function ChecklistScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  items: { ...column, flex: 1 },
   columns: { flexDirection: 'row' },
   side: { width: '44%', minWidth: 300 },
 });

@@ -89,6 +89,27 @@ for (const [size, confirmed, above] of [
   });
 }
 
+test('each tab opens on its own first open item, with its own ticks', async ({ app, page }) => {
+  const sizes = { Long: [100, 70], Short: [3, 2], Fresh: [40, 0] };
+  const titled = (name, length) => Array.from({ length }, (_, index) => `${name} ${index + 1}`);
+  const lists = Object.entries(sizes).map(([name, [size, confirmed]], order) =>
+    checklist({ name, order, confirmed, titles: titled(name, size) }),
+  );
+  await app.open(stored(lists));
+  for (const name of ['Short', 'Long', 'Fresh', 'Long', 'Fresh', 'Short']) {
+    await app.press(name, 'tab');
+    const [, confirmed] = sizes[name];
+    await expect(app.row(`${name} ${confirmed + 1}`)).toBeInViewport({ ratio: 0.95 });
+    const rows = await page
+      .getByRole('checkbox')
+      .evaluateAll((all) => all.map((row) => [row.ariaLabel, row.ariaChecked]));
+    for (const [label, checked] of rows) {
+      expect([label.split(' ')[0], checked]).toEqual([name, String(label.match(/\d+/)[0] <= confirmed)]);
+    }
+  }
+  await expect(app.row('Short 1')).toBeInViewport();
+});
+
 test('sequential mode keeps the first open row in view', async ({ app }) => {
   await start(app, { size: 30, sequential: true });
   for (let number = 1; number <= 10; number += 1) {
