@@ -23,7 +23,7 @@ export const DEFAULT_PREFERENCES = {
   })),
 };
 
-export const isFreePreference = (name) => name === 'appearance' || name === 'lastViewMode';
+const isFreePreference = (name) => name === 'appearance' || name === 'lastViewMode';
 
 /** The value in force. A free user's Pro choices stay stored, and wait for a purchase. */
 export function preference(state, name) {

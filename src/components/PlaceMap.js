@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import { useColors } from '../hooks/useTheme';
@@ -20,10 +20,10 @@ export default function PlaceMap({ place, radiusM, onPlace }) {
   const map = useRef(null);
   const center = { latitude: (place ?? WORLD).latitude, longitude: (place ?? WORLD).longitude };
   const drop = (event) => onPlace(event.nativeEvent.coordinate);
-  const frame = () => place && map.current?.animateToRegion(regionAround(place, radiusM));
-  useEffect(() => {
+  const frame = useCallback(() => {
     if (place) map.current?.animateToRegion(regionAround(place, radiusM));
   }, [place, radiusM]);
+  useEffect(frame, [frame]);
 
   // Adding or removing a map's children crashes iOS, so both stay mounted, unseen until there is a place.
   return (

@@ -105,7 +105,7 @@ export function palette(themeId, scheme) {
 }
 
 export const TARGET = 48;
-export const CONTENT_WIDTH = 720;
+const CONTENT_WIDTH = 720;
 export const BAR_TEXT_SCALE = 1.2;
 
 export const column = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' };
