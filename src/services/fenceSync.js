@@ -1,4 +1,5 @@
 // Keeps what the system watches equal to the armed fences of active checklists.
+import { AppState } from 'react-native';
 import { noteAccess, watchedRegions } from '../checklists/fences';
 import { sideOf } from '../checklists/geography';
 import { createQueue } from '../utils/async';
@@ -10,9 +11,10 @@ import { apply, getState, subscribe } from './store';
 const RESTART_MS = 5000;
 
 const inTurn = createQueue();
-let isInForeground = false;
 let stopWatching = null;
 let synced = null;
+
+const isInForeground = () => AppState.currentState !== 'background';
 
 const hasFence = (state) => state.checklists.some((list) => list.geo);
 
@@ -30,7 +32,7 @@ function startWatcher() {
     }
   }
   // iOS ends a watch at any error, even a passing one in a lift.
-  return watchPosition(reportFix, () => setTimeout(() => syncFences(), RESTART_MS));
+  return watchPosition(reportFix, () => setTimeout(syncFences, RESTART_MS));
 }
 
 async function sync(isForced) {
@@ -46,7 +48,7 @@ async function sync(isForced) {
   if (isAlways && !isRegistered) apply(noteAccess, { ...state.access, wasRefused: true });
 
   pauseWatcher();
-  if (isInForeground && regions.length && !(isAlways && isRegistered)) stopWatching = await startWatcher();
+  if (isInForeground() && regions.length && !(isAlways && isRegistered)) stopWatching = await startWatcher();
 }
 
 function pauseWatcher() {
@@ -55,9 +57,8 @@ function pauseWatcher() {
 }
 
 /** Registration can lapse silently, so each return to the foreground makes it again. */
-export function syncFences({ isForeground = isInForeground } = {}) {
-  isInForeground = isForeground;
-  return inTurn(isForeground ? () => sync(true) : pauseWatcher);
+export function syncFences() {
+  return inTurn(isInForeground() ? () => sync(true) : pauseWatcher);
 }
 
 export function followFences() {

@@ -29,12 +29,12 @@ export function runLifecycle(onOpened) {
       hasOpened = true;
       await load({ mayRepair: true });
       onOpened();
-      syncFences({ isForeground: true });
+      syncFences();
     } else if (hasOpened) {
       save();
       if (status !== 'background') return;
       clearTimeout(timer);
-      syncFences({ isForeground: false });
+      syncFences();
     }
   }
 

@@ -211,6 +211,17 @@ describe('under "while using"', () => {
     },
   );
 
+  test('leaving the app before its checklists have loaded starts no watcher until the return', async () => {
+    device.storage.delayMs = 3000;
+    await start();
+    await leaveAndReturn(async () => {
+      await pass(10_000);
+      expect(device.process.watchers.size).toBe(0);
+    });
+    await pass(10_000);
+    expect(device.process.watchers.size).toBe(1);
+  });
+
   test('the watcher starts again after an error', async () => {
     await start();
     device.process.failWatch();
