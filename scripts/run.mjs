@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 // Expo would otherwise ask its servers about versions, and fail with no network.
 const ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -13,12 +13,17 @@ export function run(command, ...args) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-/** Installs the packages unless the last install was of this same set. */
+/** Installs the packages unless the last install was of this same set, with these same patches. */
 export function installPackages() {
   const hasLock = () => existsSync('package-lock.json');
   const wanted = () =>
     createHash('sha256')
       .update(readFileSync(hasLock() ? 'package-lock.json' : 'package.json'))
+      .update(
+        readdirSync('patches')
+          .map((name) => readFileSync(`patches/${name}`, 'utf8'))
+          .join(),
+      )
       .digest('hex');
   const isCurrent = existsSync(INSTALLED)
     ? readFileSync(INSTALLED, 'utf8') === wanted()
