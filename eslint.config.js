@@ -15,6 +15,8 @@ module.exports = defineConfig([
   { ignores: ['dist', '.build', '.expo', 'ios', 'android'] },
   expo,
   { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }], 'prefer-const': 'error' } },
+  // A `.web.js` twin needs fewer exports, so names are checked against the phone's file.
+  { settings: { 'import/resolver': { node: { extensions: ['.js', '.mjs', '.json'] } } } },
   {
     files: ['src/**'],
     rules: {

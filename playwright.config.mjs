@@ -10,5 +10,5 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  use: { ...PHONE, launchOptions: launchOptions() },
+  use: { ...PHONE, actionTimeout: 15_000, launchOptions: launchOptions() },
 });

@@ -2,9 +2,11 @@ import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import CrashGuard from './components/CrashGuard';
 import LeaveAlert from './components/LeaveAlert';
+import TapShield from './components/TapShield';
 import { ThemeContext, useChosenPalette } from './hooks/useTheme';
 import Navigator from './Navigator';
 import { runLifecycle } from './services/lifecycle';
+import { allFingersProps } from './services/touches';
 
 export default function App() {
   const colors = useChosenPalette();
@@ -14,7 +16,7 @@ export default function App() {
 
   return (
     <ThemeContext value={colors}>
-      <View style={[styles.app, { backgroundColor: colors.page }]}>
+      <View {...allFingersProps} style={[styles.app, { backgroundColor: colors.page }]}>
         <StatusBar barStyle={colors.isDark ? 'light-content' : 'dark-content'} />
         {isOpen && (
           <CrashGuard>
@@ -26,6 +28,7 @@ export default function App() {
             )}
           </CrashGuard>
         )}
+        <TapShield />
       </View>
     </ThemeContext>
   );

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { showList } from './checklists/library';
 import { preference } from './checklists/preferences';
 import { useStore } from './hooks/useStore';
@@ -20,6 +20,7 @@ const PATHS = {
   Library: 'library',
   Templates: 'templates',
   Editor: 'edit/:listId',
+  Round: 'round/:listId',
   Location: 'location/:listId',
   Settings: 'settings',
   Paywall: 'pro',
@@ -71,8 +72,12 @@ export default function Navigator({ startsAtHome }) {
 // Without this, a screen on the web grows with its content rather than scroll it.
 const styles = StyleSheet.create({ card: { flex: 1 } });
 
+// On the web a detached screen measures zero, so its list would lose its rows and its place.
 const SCREENS = (
-  <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+  <Stack.Navigator
+    detachInactiveScreens={Platform.OS !== 'web'}
+    screenOptions={{ headerShown: false, cardStyle: styles.card }}
+  >
     <Stack.Screen name="Home" component={ChecklistScreen} />
     {LESSER_SCREENS.map(({ name, component }) => (
       <Stack.Screen key={name} name={name} component={component} getId={({ params }) => params?.listId} />

@@ -1,14 +1,11 @@
+import { perObject } from '../utils/immutable';
 import { Refusal } from './refusal';
+import { listText } from './storedText';
 
-// Android can't read back a value over about 2 MB. The rest is room for ticks, which are never refused.
+// Android can't read back a value over about 2 MB. The rest is room for ticks and rounds, which are never refused.
 const MAX_BYTES = 1_500_000;
 
-const sizes = new WeakMap();
-
-function bytesOf(list) {
-  if (!sizes.has(list)) sizes.set(list, new TextEncoder().encode(JSON.stringify(list)).length + 1);
-  return sizes.get(list);
-}
+const bytesOf = perObject((list) => new TextEncoder().encode(listText(list)).length + 1);
 
 const totalBytes = ({ checklists }) => checklists.reduce((sum, list) => sum + bytesOf(list), 0);
 

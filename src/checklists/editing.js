@@ -4,11 +4,11 @@ import { withinCapacity } from './capacity';
 import { requirePro } from './entitlement';
 import { untick } from './progress';
 import { Refusal } from './refusal';
-import { changedRule } from './resets';
-import { changeList } from './state';
+import { changedRule, kindOf } from './resetKinds';
+import { changeList, findList } from './state';
 import { isLocked } from './tabs';
 import { LIMITS, readName, readTitles } from './text';
-import { readTime } from './timeOfDay';
+import { MINUTES_A_DAY, minutesOf, readMinutes, timeOf } from './timeOfDay';
 
 /** `batchId` is fresh for each call, which keeps the ids unique and the rules pure. */
 export function newItems(titles, batchId) {
@@ -54,9 +54,21 @@ export function setResetRule(state, { listId, ...fields }, now) {
   });
 }
 
-export function setResetTime(state, { listId, text }, now) {
-  return setResetRule(state, { listId, time: readTime(text) }, now);
+// A time past either end of the day belongs to the next or the last: Monday 24:00 is Tuesday 00:00.
+function moveResetTime(state, listId, now, move) {
+  const rule = findList(state, listId)?.resetRule;
+  if (!rule) return state;
+  const minutes = move(minutesOf(rule.time));
+  const days = Math.floor(minutes / MINUTES_A_DAY);
+  const weekday = kindOf(rule).hasWeekday ? (rule.weekday + days + 7) % 7 : rule.weekday;
+  return setResetRule(state, { listId, time: timeOf(minutes), weekday }, now);
 }
+
+export const setResetTime = (state, { listId, text }, now) =>
+  moveResetTime(state, listId, now, () => readMinutes(text));
+
+export const nudgeResetTime = (state, { listId, by }, now) =>
+  moveResetTime(state, listId, now, (minutes) => minutes + by);
 
 export function addItems(state, { listId, text, batchId }, now) {
   const add = (items) => [...items, ...newItems(readTitles(text, LIMITS.items - items.length), batchId)];

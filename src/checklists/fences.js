@@ -1,14 +1,20 @@
 import { clamp, mapSame, patch } from '../utils/immutable';
-import { toIso } from '../utils/wallClock';
+import { MINUTE, toIso } from '../utils/wallClock';
 import { withinCapacity } from './capacity';
+import { goToItem } from './cursor';
 import { editList } from './editing';
 import { requirePro } from './entitlement';
+import { tickTime } from './freshness';
 import { openItems } from './progress';
+import { afterReset } from './resets';
 import { changeList, findList } from './state';
+import { shownList } from './tabs';
 
 export const ALERT_STYLES = ['standard', 'urgent', 'alarm', 'siren', 'gentle'];
 export const RADIUS = { min: 100, max: 1000 };
 export const DEFAULT_FENCE = { radiusM: 200, alertStyle: 'standard', volume: 0.8 };
+
+export const AWAY_MINUTES = 10;
 
 export const isWatched = (list) => Boolean(list?.isActive && list.geo?.armed);
 
@@ -30,8 +36,9 @@ const withFence = (list, fields) => patch(list, { geo: patch(list.geo, fields) }
 export function settleFence(stored, isPro) {
   if (!stored.geo) return stored;
   const list = isPro ? stored : withFence(stored, { armed: false });
-  // An unwatched fence can't vouch for "inside", or watching it again from afar would alert.
-  return !isWatched(list) && isInside(list.geo) ? withFence(list, { exited: true }) : list;
+  if (isWatched(list)) return list;
+  // An unwatched fence can't vouch for either side, or watching it again would alert or reset.
+  return withFence(list, { exited: isInside(list.geo) || list.geo.exited, leftAt: undefined });
 }
 
 /** Arms or disarms every fence, going by what the system allows. */
@@ -50,13 +57,27 @@ export function saveFence(state, { listId, latitude, longitude, label, radiusM, 
   const circle = { latitude, longitude, radiusM: clamp(Math.round(radiusM), RADIUS.min, RADIUS.max) };
   const saved = editList(state, listId, now, ({ geo }) => {
     const isSameCircle = geo && patch(geo, circle) === geo;
-    const base = isSameCircle ? geo : { ...circle, lastInsideAt: null };
+    const base = isSameCircle ? geo : { ...circle, lastInsideAt: null, resetsOnReturn: geo?.resetsOnReturn };
     return { geo: { ...base, label, alertStyle, volume: clamp(volume, 0, 1), armed: canArm(state) } };
   });
   return withinCapacity(state, saved);
 }
 
 export const removeFence = (state, { listId }, now) => editList(state, listId, now, () => ({ geo: null }));
+
+export function setResetOnReturn(state, { listId, resetsOnReturn }, now) {
+  requirePro(state);
+  return editList(state, listId, now, ({ geo }) => ({ geo: geo && { ...geo, resetsOnReturn } }));
+}
+
+// Ticks made on the way in are for the next departure, so they stay.
+function resetOnReturn(state, list, now) {
+  const awayMs = AWAY_MINUTES * MINUTE;
+  if (!list.geo.resetsOnReturn || !(now - Date.parse(list.geo.leftAt) >= awayMs)) return state;
+  const isCleared = (item) => now - (tickTime(item, now) ?? 0) > awayMs;
+  const reset = changeList(state, list.id, () => afterReset(list, now, { isCleared }));
+  return shownList(state) === list ? goToItem(reset, { itemId: null }) : reset;
+}
 
 /**
  * Notes which side of a fence the device is on, and raises an alert when "inside" turns to "outside" with an
@@ -66,15 +87,17 @@ export const removeFence = (state, { listId }, now) => editList(state, listId, n
 export function crossFence(state, { listId, side, isLate }, now) {
   const list = findList(state, listId);
   if (!isWatched(list)) return state;
-  const marked = (fields) =>
-    changeList(dismissLeaving(state, { listIds: [listId] }), listId, () => withFence(list, fields));
+  const marked = (from, fields) =>
+    changeList(dismissLeaving(from, { listIds: [listId] }), listId, (found) => withFence(found, fields));
   const wasSeenSinceReset =
     isInside(list.geo) && Date.parse(list.geo.lastInsideAt) >= Date.parse(list.lastResetAt);
 
-  if (side === 'inside')
-    return wasSeenSinceReset ? state : marked({ lastInsideAt: toIso(now), exited: false });
+  if (side === 'inside') {
+    const inside = { lastInsideAt: toIso(now), exited: false, leftAt: undefined };
+    return wasSeenSinceReset ? state : marked(resetOnReturn(state, list, now), inside);
+  }
   if (!isInside(list.geo)) return state;
-  const left = marked({ exited: true });
+  const left = marked(state, { exited: true, leftAt: toIso(now) });
   const alerts = openItems(list).length > 0 && (!isLate || wasSeenSinceReset);
   return alerts ? { ...left, leavingIds: [...left.leavingIds, listId] } : left;
 }

@@ -2,11 +2,11 @@ import templates from '../assets/templates.json';
 import { patch } from '../utils/immutable';
 import { toIso } from '../utils/wallClock';
 import { withinCapacity } from './capacity';
-import { rewound } from './cursor';
+import { withCursorAt } from './cursor';
 import { newItems } from './editing';
 import { requirePro } from './entitlement';
 import { Refusal } from './refusal';
-import { NO_RESET } from './resets';
+import { startingRule } from './resetKinds';
 import { changeList, findList } from './state';
 import { hasRoomForTab, MAX_TABS } from './tabs';
 import { charactersOf, LIMITS } from './text';
@@ -32,8 +32,10 @@ function withNewList(state, { listId, titles, ...fields }, now) {
 
 /** A copy of a template, or a blank checklist where `templateId` is null. */
 export function createList(state, { listId, templateId }, now) {
-  const { name = 'New checklist', items = [] } = templates.find(({ id }) => id === templateId) ?? {};
-  const fields = { name, titles: items, sequential: false, resetRule: NO_RESET, geo: null, templateId };
+  const template = templates.find(({ id }) => id === templateId);
+  const { name = 'New checklist', items = [] } = template ?? {};
+  const resetRule = startingRule(template);
+  const fields = { name, titles: items, sequential: false, resetRule, geo: null, templateId };
   return showList(withNewList(state, { listId, ...fields }, now), { listId });
 }
 
@@ -69,10 +71,10 @@ export function setActive(state, { listId, isActive }) {
     if (isActive && !hasRoomForTab(state)) {
       throw new Refusal(`Home has room for ${MAX_TABS} active checklists. Turn one off first.`);
     }
-    return { ...list, isActive };
+    return { ...list, isActive, lastTickId: undefined };
   });
 }
 
 export function showList(state, { listId }) {
-  return findList(state, listId)?.isActive ? patch(rewound(state), { pickedId: listId }) : state;
+  return findList(state, listId)?.isActive ? patch(withCursorAt(state, null), { pickedId: listId }) : state;
 }

@@ -1,4 +1,5 @@
-// What banners and alerts say. A notice is a sentence, or null when there is nothing to tell.
+// What banners and alerts say. A notice is `{ line, text }`, short and in full, or null with nothing to tell.
+// One with an `id` only informs, and can be dismissed for good.
 import { countOf } from '../utils/wording';
 import { hasPurchased, trialDaysLeft } from './entitlement';
 import { openItems } from './progress';
@@ -16,22 +17,39 @@ export function unreadNotice({ unread }) {
   const sections = Object.keys(unread);
   if (!sections.length) return null;
   return Object.values(unread).includes('newer')
-    ? `Your ${named(sections)} were saved by a newer version. Update the app to open them. Until then, changes to them aren’t saved.`
-    : `Your ${named(sections)} couldn’t be read, so changes to them aren’t saved yet. Leave the app and come back to try again.`;
+    ? {
+        line: 'Saved by a newer version of the app',
+        text: `Your ${named(sections)} were saved by a newer version. Update the app to open them. Until then, changes to them aren’t saved.`,
+      }
+    : {
+        line: 'Your saved data couldn’t be read',
+        text: `Your ${named(sections)} couldn’t be read, so changes to them aren’t saved yet. Leave the app and come back to try again.`,
+      };
 }
 
 export function damageNotice({ damaged }) {
   if (!damaged.length) return null;
-  return `Some of your ${named(damaged)} were damaged and couldn’t be opened. The rest is here, and a copy of the damaged data is kept on this device.`;
+  return {
+    line: `Some of your ${named(damaged)} were damaged`,
+    text: 'A copy of the damaged data is kept on this device.',
+  };
 }
 
-export const unsavedNotice = ({ isUnsaved }) =>
-  isUnsaved ? 'Your latest changes aren’t saved yet. Keep the app open while it tries again.' : null;
+const UNSAVED = {
+  line: 'Your latest changes aren’t saved yet',
+  text: 'Your latest changes aren’t saved yet. Keep the app open while it tries again.',
+};
+
+export const unsavedNotice = ({ isUnsaved }) => (isUnsaved ? UNSAVED : null);
 
 export function trialEndingNotice(state) {
   const days = trialDaysLeft(state);
   if (!state.isPro || hasPurchased(state) || days > 2) return null;
-  return `Trial: ${countOf(days, 'day')} left. Then extra checklists lock, and leaving alerts and styling stop.`;
+  return {
+    id: `trial-${days}`,
+    line: `Trial: ${countOf(days, 'day')} left`,
+    text: 'When the trial ends, extra checklists lock, and leaving alerts and styling stop.',
+  };
 }
 
 export function trialEndedNotice(state) {
@@ -39,32 +57,57 @@ export function trialEndedNotice(state) {
   const others = state.checklists.length - 1;
   const locked =
     others > 0
-      ? ` “${shownList(state).name}” stays active, with ${countOf(others, 'other')} locked in the library.`
+      ? `“${shownList(state).name}” stays active, with ${countOf(others, 'other')} locked in the library. `
       : '';
-  return `Your trial has ended.${locked} Leaving alerts and styling are off. Nothing was deleted.`;
+  return {
+    line: 'Your trial has ended: alerts are off',
+    text: `${locked}Leaving alerts and styling are off. Nothing was deleted.`,
+  };
 }
 
-const LOCATION_PROBLEMS = {
-  denied:
-    'Location access is off, so leaving alerts are off. Allow location in system settings to turn them on.',
-  approximate:
-    'Leaving alerts need precise location, so they are off. Turn on precise location in system settings.',
-  whileUsing: 'Alerts work only while the app is open.',
+const LOCATION_NOTICES = {
+  denied: {
+    line: 'Location access is off',
+    text: 'Location access is off, so leaving alerts are off. Allow location in system settings to turn them on.',
+  },
+  approximate: {
+    line: 'Precise location is off',
+    text: 'Leaving alerts need precise location, so they are off. Turn on precise location in system settings.',
+  },
+  whileUsing: {
+    id: 'whileUsing',
+    line: 'Alerts work only while the app is open.',
+    text: 'Alerts work only while the app is open. With the app closed they need a phone that allows location always.',
+  },
+  servicesOff: {
+    line: 'Location services are off',
+    text: 'Location services are off on this device, so leaving alerts can’t come. Turn them on in system settings.',
+  },
+  refused: {
+    line: 'Alerts work only while the app is open.',
+    text: 'The system wouldn’t watch this place, so alerts work only while the app is open.',
+  },
 };
 
 export function locationNotice({ access }) {
   if (!access) return null;
-  if (!access.servicesOn)
-    return 'Location services are off on this device, so leaving alerts can’t come. Turn them on in system settings.';
-  if (access.wasRefused)
-    return 'The system wouldn’t watch this place, so alerts work only while the app is open.';
-  return LOCATION_PROBLEMS[access.location] ?? null;
+  if (!access.servicesOn) return LOCATION_NOTICES.servicesOff;
+  return LOCATION_NOTICES[access.wasRefused ? 'refused' : access.location] ?? null;
 }
 
-export const notificationNotice = ({ access }) =>
-  access?.canNotify === false
-    ? 'Notifications are off, so alerts can’t reach you while the app is closed.'
-    : null;
+const NO_NOTIFICATIONS = {
+  line: 'Notifications are off',
+  text: 'Notifications are off, so alerts can’t reach you while the app is closed.',
+};
+
+export const notificationNotice = ({ access }) => (access?.canNotify === false ? NO_NOTIFICATIONS : null);
+
+export const isDismissed = ({ preferences }, notice) => Boolean(preferences.dismissed?.includes(notice.id));
+
+export function dismissNotice(state, { id }) {
+  const dismissed = [...(state.preferences.dismissed ?? []), id];
+  return { ...state, preferences: { ...state.preferences, dismissed } };
+}
 
 export function leavingMessage(list) {
   const titles = openItems(list).map((item) => item.title);

@@ -1,6 +1,6 @@
 import { patch } from '../utils/immutable';
 
-export const untick = (item) => patch(item, { confirmed: false, confirmedAt: null });
+export const untick = (item) => patch(item, { confirmed: false, confirmedAt: null, doubted: undefined });
 
 export const openItems = (list) => list.items.filter((item) => !item.confirmed);
 
@@ -12,13 +12,6 @@ export const isComplete = (list) => list.items.length > 0 && firstOpenIndex(list
 
 /** Whether sequential mode holds this item back. */
 export const isOutOfTurn = (list, item) => list.sequential && item !== list.items[firstOpenIndex(list)];
-
-export function latestConfirmed(list) {
-  const timeOf = (item) => Date.parse(item.confirmedAt) || 0;
-  return list.items
-    .filter((item) => item.confirmed)
-    .reduce((latest, item) => (!latest || timeOf(item) >= timeOf(latest) ? item : latest), null);
-}
 
 /** How much of the ring to fill. A gap stays visible until the last item. */
 export function ringFraction(confirmed, total) {

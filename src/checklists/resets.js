@@ -1,60 +1,38 @@
-import { mapSame, patch } from '../utils/immutable';
+import { mapSame } from '../utils/immutable';
 import { toIso } from '../utils/wallClock';
-import { dayAndTime, moment } from '../utils/wording';
-import { boundariesAround, isScheduled } from './boundaries';
-import { confirmedCount, untick } from './progress';
+import { dayAndTime } from '../utils/wording';
+import { boundariesAround } from './boundaries';
+import { untick } from './progress';
+import { describeRule, isScheduled, kindOf } from './resetKinds';
+import { roundOf } from './rounds';
 
-export const RESET_KINDS = ['none', 'daily', 'weekly', 'onOpen'];
-export const NO_RESET = { kind: 'none', time: null, weekday: null };
-
-export function cleared(list, now, autoReset) {
-  return { ...list, items: mapSame(list.items, untick), lastResetAt: toIso(now), autoReset };
+/** Clears the ticks that `isCleared` picks, and keeps them as the last round. With none, that stays as it was. */
+export function withTicksCleared(list, isCleared) {
+  const items = mapSame(list.items, (item) => (isCleared(item) ? untick(item) : item));
+  return items === list.items ? list : { ...list, items, lastRound: roundOf(list.items, isCleared) };
 }
 
-// A stamp in the future comes from a clock that was wrong. Left there, it would hold back resets.
-function withoutFutureStamps(list, now) {
-  let settled = list;
-  for (const field of ['lastResetAt', 'ruleChangedAt', 'lastUsedAt']) {
-    if (list[field] && Date.parse(list[field]) > now) settled = patch(settled, { [field]: toIso(now) });
-  }
-  return settled;
+/** `dueAt` is the boundary, for a reset that is only noticed at `now`. */
+export function afterReset(list, now, { dueAt, isCleared = () => true } = {}) {
+  return { ...withTicksCleared(list, isCleared), lastResetAt: toIso(now), resetDueAt: dueAt && toIso(dueAt) };
 }
 
-function dueAt({ resetRule, lastResetAt, ruleChangedAt }, now, isOpening) {
-  if (resetRule.kind === 'onOpen') return isOpening ? now : null;
-  if (!isScheduled(resetRule)) return null;
+export function settleReset(list, now, isOpening) {
+  const { resetRule, lastResetAt, ruleChangedAt } = list;
+  if (isOpening && kindOf(resetRule).clearsOnOpening) return afterReset(list, now);
+  if (!isScheduled(resetRule)) return list;
   const { latest } = boundariesAround(resetRule, now);
-  return latest > Date.parse(lastResetAt) && latest > Date.parse(ruleChangedAt ?? lastResetAt)
-    ? latest
-    : null;
-}
-
-export function settleReset(stored, now, isOpening) {
-  const list = withoutFutureStamps(stored, now);
-  const at = dueAt(list, now, isOpening);
-  if (at === null) return list;
-  const confirmed = confirmedCount(list);
-  return cleared(list, now, confirmed ? { at: toIso(at), confirmed, total: list.items.length } : undefined);
-}
-
-/** The rule with `fields` changed, holding just the fields that its kind uses. */
-export function changedRule(rule, fields) {
-  const next = { ...rule, ...fields };
-  return patch(rule, {
-    kind: next.kind,
-    time: isScheduled(next) ? (next.time ?? '04:00') : null,
-    weekday: next.kind === 'weekly' ? (next.weekday ?? 1) : null,
-  });
+  const isDue = latest > Date.parse(lastResetAt) && latest > Date.parse(ruleChangedAt ?? lastResetAt);
+  return isDue ? afterReset(list, now, { dueAt: latest }) : list;
 }
 
 export const nextResetText = (rule, now) => dayAndTime(boundariesAround(rule, now).next, now);
 
-export function ruleSummary(rule, now) {
-  if (!isScheduled(rule)) return rule.kind === 'onOpen' ? 'Resets on app open' : 'No automatic reset';
-  const rhythm = rule.kind === 'daily' ? 'Daily' : 'Weekly';
-  return `${rhythm} · resets ${nextResetText(rule, now)}`;
-}
+export const ruleSummary = (rule, now) =>
+  isScheduled(rule) ? `${kindOf(rule).name} · resets ${nextResetText(rule, now)}` : describeRule(rule);
 
-export function autoResetText({ at, confirmed, total }, now) {
-  return `Reset ${moment(Date.parse(at), now, 'at ')}, was ${confirmed} / ${total}`;
+/** Null for a checklist that was never reset. */
+export function lastResetText({ lastResetAt, resetDueAt, createdAt }, now) {
+  if (Date.parse(lastResetAt) <= Date.parse(createdAt)) return null;
+  return `Last reset ${dayAndTime(Date.parse(resetDueAt ?? lastResetAt), now)}`;
 }

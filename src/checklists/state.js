@@ -17,15 +17,18 @@ export const INITIAL_STATE = {
   isPro: true,
   isOpening: false,
   wasOpened: false,
-  isNewUser: false,
 
-  // Home: the tab picked, the large button's item and its step in advancing, and the taps under way.
+  // Home: the tab picked, the item that the user is at, and the deadlines of the large button's advance.
   pickedId: null,
   cursorId: null,
-  advance: null,
+  movesAt: null,
+  readyAt: null,
+  scrollRequests: 0,
+
+  // The taps under way, the single tap that last moved the button on, and the answer to a tap that changed nothing.
   bursts: {},
+  movedOn: null,
   hint: null,
-  rewinds: 0,
 
   // What the system allows, and the checklists whose in-app leaving alert is up.
   access: null,

@@ -1,17 +1,14 @@
 import { ALERT_STYLES } from './fences';
 import { isOnEarth } from './geography';
 import { CHOICES, DEFAULT_PREFERENCES, numberedActions } from './preferences';
-import { RESET_KINDS } from './resets';
-import { isScheduled } from './boundaries';
+import { isScheduled, kindOf, RESET_KINDS } from './resetKinds';
+import { unpackRound } from './rounds';
 import { INITIAL_STATE } from './state';
-
-const VERSION = 1;
+import { VERSION } from './storedText';
 
 export const SECTIONS = ['checklists', 'preferences', 'entitlement'];
 
 export const keyOf = (section) => `lcr:${section}`;
-
-export const encode = (data) => JSON.stringify({ version: VERSION, data });
 
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 const isText = (value) => typeof value === 'string';
@@ -37,9 +34,9 @@ const isItem = shape({
 });
 
 const isRule = (rule) =>
-  RESET_KINDS.includes(rule?.kind) &&
+  Object.keys(RESET_KINDS).includes(rule?.kind) &&
   (!isScheduled(rule) || (isText(rule.time) && /^([01]\d|2[0-3]):[0-5]\d$/.test(rule.time))) &&
-  (rule.kind !== 'weekly' || [0, 1, 2, 3, 4, 5, 6].includes(rule.weekday));
+  (!kindOf(rule).hasWeekday || [0, 1, 2, 3, 4, 5, 6].includes(rule.weekday));
 
 const hasFenceFields = shape({
   latitude: Number.isFinite,
@@ -66,7 +63,7 @@ const isChecklist = shape({
   updatedAt: isStamp,
   lastUsedAt: optional(isStamp),
   ruleChangedAt: optional(isStamp),
-  autoReset: optional(shape({ at: isStamp, confirmed: Number.isFinite, total: Number.isFinite })),
+  resetDueAt: optional(isStamp),
 });
 
 const isEntitlement = shape({
@@ -85,6 +82,7 @@ function readChecklists(data) {
   const value = sortedBy('order', sound.values()).map((list) => ({
     ...list,
     items: sortedBy('position', list.items),
+    lastRound: (list.lastRound && unpackRound(list.lastRound, list.items)) ?? undefined,
   }));
   return { value, isDamaged: value.length < data.length };
 }
@@ -94,6 +92,7 @@ function readPreferences(data) {
   const value = { ...DEFAULT_PREFERENCES };
   for (const name of Object.keys(CHOICES)) if (CHOICES[name].includes(data[name])) value[name] = data[name];
   if (isText(data.appName) && data.appName.trim()) value.appName = data.appName;
+  if (Array.isArray(data.dismissed)) value.dismissed = data.dismissed.filter(isText);
   const stored = Array.isArray(data.actions) ? data.actions.filter(isAction) : [];
   const actions = value.actions.map((action) => stored.find(({ id }) => id === action.id) ?? action);
   return { value: { ...value, actions: numberedActions(sortedBy('order', actions)) } };

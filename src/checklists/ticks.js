@@ -1,46 +1,49 @@
-// The only rules that give an item a tick, or take one away at the user's word.
+// The only rules that give an item a new tick, or take one away at the user's word.
 import { mapSame } from '../utils/immutable';
 import { toIso } from '../utils/wallClock';
-import { rewound } from './cursor';
+import { ADVANCE_MS, goToItem, showHint, withAdvance, withCursorAt } from './cursor';
 import { enabledActions } from './preferences';
-import { isOutOfTurn, untick } from './progress';
-import { cleared } from './resets';
+import { isComplete, isOutOfTurn, untick } from './progress';
+import { afterReset } from './resets';
 import { changeList, findItem, findList } from './state';
+
+export const NOT_READY = { text: 'Not confirmed: the next item was still arriving. Tap again.' };
 
 const used = (list, now) => ({ ...list, lastUsedAt: toIso(now), updatedAt: toIso(now) });
 
-function changeItem(state, { listId, itemId }, now, change) {
-  const changed = changeList(state, listId, (list) => ({
+function withItem(state, listId, changed, now) {
+  const next = changeList(state, listId, (list) => ({
     ...used(list, now),
-    items: mapSame(list.items, (item) => (item.id === itemId ? change(item) : item)),
-    // A reset that this very tap brought to light still needs its notice.
-    autoReset: list.lastResetAt === toIso(now) ? list.autoReset : undefined,
+    items: mapSame(list.items, (item) => (item.id === changed.id ? changed : item)),
+    lastTickId: changed.confirmed ? changed.id : list.lastTickId,
   }));
-  return { ...changed, cursorId: itemId, advance: null, hint: null };
+  return withCursorAt(next, changed.id);
 }
 
-export function confirmItem(state, input, now) {
-  const list = findList(state, input.listId);
-  const item = findItem(list, input.itemId);
-  if (!item || item.confirmed || !list.isActive || isOutOfTurn(list, item) || state.advance) return state;
-
-  const ticked = changeItem(state, input, now, () => ({ ...item, confirmed: true, confirmedAt: toIso(now) }));
-  const advances =
-    input.view === 'button' && (list.sequential || enabledActions(state).includes('autoAdvance'));
-  return advances ? { ...ticked, advance: 'holding' } : ticked;
+function advanceAfter(state, list) {
+  if (isComplete(list)) return ADVANCE_MS.toSummary;
+  return list.sequential || enabledActions(state).includes('autoAdvance') ? ADVANCE_MS.toItem : null;
 }
 
-export function unconfirmItem(state, input, now) {
-  const list = findList(state, input.listId);
-  return list?.isActive && findItem(list, input.itemId)?.confirmed
-    ? changeItem(state, input, now, untick)
-    : state;
+export function confirmItem(state, { listId, itemId, view }, now) {
+  const list = findList(state, listId);
+  const item = findItem(list, itemId);
+  if (!item || item.confirmed || !list.isActive || isOutOfTurn(list, item)) return state;
+  if (state.readyAt !== null) return showHint(state, NOT_READY);
+
+  const ticked = withItem(state, listId, { ...item, confirmed: true, confirmedAt: toIso(now) }, now);
+  const advance = view === 'button' && advanceAfter(state, findList(ticked, listId));
+  return advance ? withAdvance(ticked, advance, now) : ticked;
+}
+
+export function unconfirmItem(state, { listId, itemId }, now) {
+  const list = findList(state, listId);
+  const item = findItem(list, itemId);
+  return item?.confirmed && list.isActive ? withItem(state, listId, untick(item), now) : state;
 }
 
 export function resetList(state, { listId }, now) {
   if (!findList(state, listId)?.isActive) return state;
-  return restarted(changeList(state, listId, (list) => used(cleared(list, now), now)));
+  const reset = changeList(state, listId, (list) => used(afterReset(list, now), now));
+  return goToItem(reset, { itemId: null });
 }
-
-/** Both views go back to the first item. */
-export const restarted = (state) => ({ ...rewound(state), rewinds: state.rewinds + 1 });

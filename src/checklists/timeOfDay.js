@@ -1,12 +1,12 @@
 import { Refusal } from './refusal';
 import { tidy } from './text';
 
-const MINUTES_A_DAY = 24 * 60;
+export const MINUTES_A_DAY = 24 * 60;
 const TYPED = /^(\d{1,2}?)(?: ?[:.,h ]? ?(\d{2}))?(?: ?h| ?([ap])\.?(?: ?m\.?)?)?$/;
 const WORDS = new Map([
-  ['noon', '12:00'],
-  ['midday', '12:00'],
-  ['midnight', '00:00'],
+  ['noon', MINUTES_A_DAY / 2],
+  ['midday', MINUTES_A_DAY / 2],
+  ['midnight', 0],
 ]);
 
 export const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -16,8 +16,8 @@ export function timeOf(minutes) {
   return [Math.floor(wrapped / 60), wrapped % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
-/** "HH:mm" from a time as people write it: 6, 6:00, 06.00, 0600, 18h30, 6 pm, noon. */
-export function readTime(text) {
+/** Minutes into the day, up to 24:00, from a time as people write it: 6, 6:00, 06.00, 0600, 18h30, 6 pm, noon. */
+export function readMinutes(text) {
   const typed = tidy(text).normalize('NFKC').toLowerCase();
   if (WORDS.has(typed)) return WORDS.get(typed);
   const match = TYPED.exec(typed);
@@ -27,5 +27,5 @@ export function readTime(text) {
   if (minute > 59) throw new Refusal('Minutes go from 00 to 59.');
   if (half && (hour < 1 || hour > 12)) throw new Refusal('With am or pm, hours go from 1 to 12.');
   if (hour * 60 + minute > MINUTES_A_DAY) throw new Refusal('Hours go from 0 to 23.');
-  return timeOf((half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour) * 60 + minute);
+  return (half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour) * 60 + minute;
 }

@@ -4,7 +4,7 @@ import { useStyles } from '../hooks/useTheme';
 import { BAR_TEXT_SCALE } from '../utils/theme';
 
 const SIZES = [12, 14, 16, 18, 22, 24, 32];
-const TONES = ['text', 'muted', 'primary', 'onPrimary', 'done', 'danger', 'onMint', 'onDeep'];
+const TONES = ['text', 'muted', 'primary', 'onPrimary', 'done', 'old', 'danger', 'onMint', 'onDeep'];
 
 export const lineHeightOf = (size) => Math.round(size * 1.3);
 

@@ -15,7 +15,7 @@ export default function Banner({ text, action }) {
       <AppText role="alert" aria-live="polite" size={14} style={styles.text}>
         {text}
       </AppText>
-      {action && <PillButton inBar once look="soft" {...action} />}
+      {action && <PillButton inBar look="soft" {...action} />}
     </Row>
   );
 }

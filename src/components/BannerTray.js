@@ -1,21 +1,19 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import useIsTight from '../hooks/useIsTight';
 import { column } from '../utils/theme';
-import Banner from './Banner';
+import BannerLine from './BannerLine';
 
-/** Holds those of `banners` that have text, and scrolls rather than crowd out the screen. */
+/** Shows the first of `banners`, and a second where there is room. The rest wait their turn. */
 export default function BannerTray({ banners }) {
-  const shown = banners.filter((banner) => banner.text);
+  const shown = banners.slice(0, useIsTight() ? 1 : 2);
   if (!shown.length) return null;
   return (
-    <ScrollView style={styles.tray} contentContainerStyle={styles.content}>
+    <View style={styles.tray}>
       {shown.map((banner) => (
-        <Banner key={banner.text} {...banner} />
+        <BannerLine key={banner.text} {...banner} />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  tray: { ...column, flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
-  content: { gap: 6, paddingHorizontal: 12, paddingVertical: 6 },
-});
+const styles = StyleSheet.create({ tray: { ...column, gap: 4, paddingHorizontal: 12, paddingBottom: 4 } });

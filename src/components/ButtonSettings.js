@@ -1,15 +1,17 @@
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { preference } from '../checklists/preferences';
 import { useStore } from '../hooks/useStore';
 import useTimer from '../hooks/useTimer';
 import { playAction, playConfirmActions } from '../services/feedback';
 import Caption from './Caption';
-import ConfirmFace from './ConfirmFace';
+import ConfirmFace from './home/ConfirmFace';
 import PreferenceChips from './PreferenceChips';
 import Section from './Section';
 import Touchable from './Touchable';
 
 const PREVIEW_MS = 1000;
+const ROOM = { width: 240, height: 210 };
 const GROUPS = [
   { name: 'buttonStyle', label: 'Button style' },
   { name: 'animationId', label: 'Animation', action: 'animation' },
@@ -25,7 +27,7 @@ export default function ButtonSettings({ isLocked }) {
   useTimer(previews, PREVIEW_MS, () => setPreviews(0));
 
   function preview(action) {
-    const animate = (id) => mark.current.play(id);
+    const animate = (id) => mark.current?.play(id);
     setPreviews(previews + 1);
     if (action) playAction(action, animate);
     else playConfirmActions(animate);
@@ -33,13 +35,13 @@ export default function ButtonSettings({ isLocked }) {
 
   return (
     <Section title="Confirming" isLocked={isLocked}>
-      <Touchable aria-label="Preview a confirm" onPress={() => preview()}>
+      <Touchable aria-label="Preview a confirm" onPress={() => preview()} style={styles.sample}>
         <ConfirmFace
-          isCompact
           look={look}
+          room={ROOM}
           title="Preview"
-          line="Tap to try it"
-          isConfirmed={previews > 0}
+          words={['Tap to try it']}
+          standing={previews > 0 ? 'fresh' : 'open'}
           markRef={mark}
         />
       </Touchable>
@@ -50,3 +52,5 @@ export default function ButtonSettings({ isLocked }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ sample: { height: ROOM.height } });

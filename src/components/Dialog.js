@@ -1,5 +1,6 @@
 import { Modal } from 'react-native';
 import DialogCard from './DialogCard';
+import TapShield from './TapShield';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
 
@@ -16,6 +17,7 @@ export default function Dialog({ title, message, closeLabel = 'Cancel', onClose,
       onRequestClose={onClose}
     >
       <DialogCard title={title} message={message} buttons={[close, action]} />
+      <TapShield />
     </Modal>
   );
 }

@@ -21,7 +21,7 @@ export default function DialogCard({ title, message, buttons, children, ...props
         </ScrollView>
         <Row wrap>
           {buttons.filter(Boolean).map((button) => (
-            <PillButton key={button.label} once style={styles.button} {...button} />
+            <PillButton key={button.label} style={styles.button} {...button} />
           ))}
         </Row>
       </View>

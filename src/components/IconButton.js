@@ -1,12 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { useStyles } from '../hooks/useTheme';
+import { dimmed } from '../utils/theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
 export default function IconButton({ icon, label, tone, soft, ...props }) {
   const styles = useStyles(sheet);
   return (
-    <Touchable aria-label={label} style={[styles.button, soft && styles.soft]} {...props}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, soft && styles.soft, props.disabled && dimmed]}
+      {...props}
+    >
       <Icon name={icon} tone={tone} />
     </Touchable>
   );

@@ -25,7 +25,6 @@ function ItemFields({ listId, itemId, attempt }) {
         style={styles.title}
       />
       <IconButton
-        once
         icon="trash-2"
         tone="muted"
         label={`Delete ${title}`}

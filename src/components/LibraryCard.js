@@ -1,13 +1,21 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { countText, lastRoundLine, oldTicksNotice } from '../checklists/answers';
+import { lastResetText } from '../checklists/resets';
 import { useStyles } from '../hooks/useTheme';
 import { column, stripedCard } from '../utils/theme';
-import { countOf, dayAndTime } from '../utils/wording';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import ProLock from './ProLock';
 import Row from './Row';
 import Toggle from './Toggle';
+
+function statusLines(list, now) {
+  const progress = [`${countText(list.items)} confirmed`, lastResetText(list, now)]
+    .filter(Boolean)
+    .join(' · ');
+  return [progress, oldTicksNotice(list, now), lastRoundLine(list, now)].filter(Boolean).join('\n');
+}
 
 function LibraryCard({ list, isLocked, now, actions }) {
   const styles = useStyles(sheet);
@@ -21,7 +29,7 @@ function LibraryCard({ list, isLocked, now, actions }) {
           {isLocked && <ProLock label="Locked" />}
         </Row>
         <AppText size={14} tone="muted" style={styles.words}>
-          {`${countOf(list.items.length, 'item')} · Last reset ${dayAndTime(Date.parse(list.lastResetAt), now)}`}
+          {statusLines(list, now)}
         </AppText>
         <Row wrap style={styles.controls}>
           <Toggle
@@ -38,13 +46,11 @@ function LibraryCard({ list, isLocked, now, actions }) {
               onPress={() => actions.open(list)}
             />
             <IconButton
-              once
               icon="copy"
               label={`Duplicate ${list.name}`}
               onPress={() => actions.duplicate(list)}
             />
             <IconButton
-              once
               icon="trash-2"
               tone="danger"
               label={`Delete ${list.name}`}

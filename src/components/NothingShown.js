@@ -3,12 +3,22 @@ import { useStore } from '../hooks/useStore';
 import EmptyState from './EmptyState';
 import PillButton from './PillButton';
 import StartButtons from './StartButtons';
-import Welcome from './Welcome';
+import Welcome from './home/Welcome';
 
-/** Home without an active checklist. */
-export default function NothingShown() {
+/** Home with nothing to confirm: no active checklist, or the one with `listId` has no items. */
+export default function NothingShown({ listId }) {
   const navigation = useNavigation();
-  const [isNewUser, hasLists] = useStore((state) => [state.isNewUser, state.checklists.length > 0]);
+  const [isNewUser, hasLists] = useStore((state) => [
+    state.entitlement?.isNewUser,
+    state.checklists.length > 0,
+  ]);
+  if (listId) {
+    return (
+      <EmptyState title="No items yet" text="List what you check before you leave.">
+        <PillButton label="Add items" onPress={() => navigation.navigate('Editor', { listId })} />
+      </EmptyState>
+    );
+  }
   if (isNewUser) return <Welcome />;
   if (hasLists) {
     return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useStorageBanners } from '../hooks/useBanners';
+import { useAppBanners } from '../hooks/useBanners';
 import { UnsavedTextContext, useUnsavedText } from '../hooks/useUnsavedText';
 import { column } from '../utils/theme';
 import AppText from './AppText';
@@ -12,7 +12,7 @@ import Row from './Row';
 import SafePage from './SafePage';
 
 /** The frame of every screen but Home. `footer` stays above the keyboard. */
-export default function Page({ title, action, footer, children }) {
+export default function Page({ title, subtitle, action, footer, children }) {
   const navigation = useNavigation();
   const unsaved = useUnsavedText();
   return (
@@ -20,16 +20,23 @@ export default function Page({ title, action, footer, children }) {
       <SafePage>
         <HeaderBand>
           <Row style={styles.heading}>
-            <IconButton once icon="arrow-left" label="Back" onPress={navigation.goBack} />
-            <AppText role="heading" size={22} bold inBar tone="primary" numberOfLines={1} style={styles.fill}>
-              {title}
-            </AppText>
+            <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />
+            <View style={styles.fill}>
+              <AppText role="heading" size={22} bold inBar tone="primary" numberOfLines={1}>
+                {title}
+              </AppText>
+              {subtitle && (
+                <AppText size={12} inBar tone="muted">
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
             {action}
           </Row>
         </HeaderBand>
         <UnsavedTextContext value={unsaved.fields}>
           {children}
-          <BannerTray banners={useStorageBanners()} />
+          <BannerTray banners={useAppBanners()} />
           {footer && <View style={styles.footer}>{footer}</View>}
         </UnsavedTextContext>
       </SafePage>

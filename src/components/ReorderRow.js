@@ -46,7 +46,7 @@ function RowContent({ id, name, drawRow, controls }) {
                 performance.now() - droppedAt.current > CLICK_AFTER_DRAG_MS && setShowsButtons(!showsButtons)
               }
               onKeyDown={onKeys({ ArrowUp: up, ArrowDown: down })}
-              {...actionProps({ moveUp: ['Move up', up], moveDown: ['Move down', down] })}
+              {...actionProps({ 'Move up': up, 'Move down': down })}
             />
           </View>
         </DragArea>

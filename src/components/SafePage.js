@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Fills the screen, clear of the home bar and side notches. The header sees to the top. */
-export default function SafePage({ children }) {
+/** Fills the screen, clear of the home bar and side notches. The header sees to the top, and a bar to the bottom. */
+export default function SafePage({ endsInBar, children }) {
   const { left, right, bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.page, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+    <View
+      style={[styles.page, { paddingLeft: left, paddingRight: right, paddingBottom: endsInBar ? 0 : bottom }]}
+    >
       {children}
     </View>
   );

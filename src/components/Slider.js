@@ -33,7 +33,7 @@ export default function Slider({ label, valueText, value, min, max, step, onChan
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={valueText}
-        {...actionProps({ increment: [undefined, more], decrement: [undefined, less] })}
+        {...actionProps({ increment: more, decrement: less })}
         onKeyDown={onKeys({ ArrowLeft: less, ArrowDown: less, ArrowRight: more, ArrowUp: more })}
         onLayout={(event) => setLength(event.nativeEvent.layout.width - KNOB)}
         style={styles.target}

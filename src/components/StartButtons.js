@@ -9,7 +9,7 @@ export default function StartButtons() {
   return (
     <>
       <PillButton label="Start from template" onPress={() => navigation.navigate('Templates')} />
-      <PillButton once look="soft" label="Blank checklist" onPress={() => create(null)} />
+      <PillButton look="soft" label="Blank checklist" onPress={() => create(null)} />
       <MessageDialog {...dialog} />
     </>
   );

@@ -6,7 +6,17 @@ import { TARGET } from '../utils/theme';
 import Problem from './Problem';
 
 /** A `multiline` field takes pasted lines and wraps, but Return still submits. `quiet` drops the outline. */
-export default function TextField({ label, problem, quiet, onFocus, onBlur, onSubmit, style, ...props }) {
+export default function TextField({
+  label,
+  problem,
+  quiet,
+  centered,
+  onFocus,
+  onBlur,
+  onSubmit,
+  style,
+  ...props
+}) {
   const [styles, colors] = [useStyles(sheet), useColors()];
   const area = useContext(ScrollAreaContext);
   const box = useRef(null);
@@ -38,7 +48,7 @@ export default function TextField({ label, problem, quiet, onFocus, onBlur, onSu
           area?.keepInView(null);
           onBlur?.();
         }}
-        style={[styles.input, quiet && styles.quiet, problem && styles.invalid]}
+        style={[styles.input, quiet && styles.quiet, centered && styles.centered, problem && styles.invalid]}
         {...props}
       />
       <Problem text={problem} />
@@ -63,5 +73,6 @@ const sheet = (colors) =>
       fontSize: 16,
     },
     quiet: { paddingHorizontal: 4, borderColor: colors.card },
+    centered: { textAlign: 'center' },
     invalid: { borderColor: colors.danger },
   });

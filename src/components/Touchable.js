@@ -1,16 +1,15 @@
+import { useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { isEcho, notePress } from '../services/echoes';
+import { countsAsTap } from '../services/touches';
 import { onKeys } from '../utils/controls';
 import { TARGET } from '../utils/theme';
 import { pointOf } from '../utils/touch';
 
-/** The base of every button. With `once`, a double-tap counts as one press. */
-export default function Touchable({ onPress, once, role = 'button', disabled, style, ...props }) {
+/** The base of every button. A double-tap is one press, unless the button `repeats`. */
+export default function Touchable({ onPress, repeats, role = 'button', disabled, style, ...props }) {
+  const id = useId();
   function press(event) {
-    const point = pointOf(event);
-    if (once && isEcho(point)) return;
-    notePress(point);
-    onPress();
+    if (countsAsTap(pointOf(event), repeats ? id : null)) onPress();
   }
   return (
     <Pressable
@@ -19,7 +18,7 @@ export default function Touchable({ onPress, once, role = 'button', disabled, st
       onPress={press}
       // On the web, Space only presses what has the button role.
       onKeyDown={role === 'button' ? undefined : onKeys({ ' ': press })}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />
   );
@@ -28,5 +27,4 @@ export default function Touchable({ onPress, once, role = 'button', disabled, st
 const styles = StyleSheet.create({
   target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', userSelect: 'none' },
   pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.4 },
 });

@@ -1,43 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
 import { acknowledgeTrialEnd } from '../checklists/entitlement';
 import { acknowledgeDamage } from '../checklists/loading';
-import * as notices from '../checklists/notices';
-import { shownList } from '../checklists/tabs';
+import {
+  damageNotice,
+  dismissNotice,
+  isDismissed,
+  locationNotice,
+  notificationNotice,
+  trialEndedNotice,
+  trialEndingNotice,
+  unreadNotice,
+  unsavedNotice,
+} from '../checklists/notices';
 import { apply } from '../services/store';
 import { systemSettingsLink } from '../services/systemSettings';
 import { useStore } from './useStore';
 
-const dismissing = (rule) => ({ label: 'OK', onPress: () => apply(rule) });
-
-export function useStorageBanners() {
-  const [unsaved, unread, damage] = useStore((state) => [
-    notices.unsavedNotice(state),
-    notices.unreadNotice(state),
-    notices.damageNotice(state),
-  ]);
-  return [{ text: unsaved }, { text: unread }, { text: damage, action: dismissing(acknowledgeDamage) }];
+/** The props of a banner, or null. `dismissal` is the rule that dismisses a notice with no id of its own. */
+function useBanner(noticeOf, { action, dismissal } = {}) {
+  const notice = useStore((state) => {
+    const found = noticeOf(state);
+    return found && !isDismissed(state, found) ? found : null;
+  });
+  const rule = notice?.id ? dismissNotice : dismissal;
+  return notice && { ...notice, action, onDismiss: rule && (() => apply(rule, notice)) };
 }
 
-/** What stands in the way of leaving alerts, where `isRelevant(state)`. */
-export function useAccessBanners(isRelevant) {
-  const texts = useStore((state) =>
-    state.isPro && isRelevant(state)
-      ? [notices.locationNotice(state), notices.notificationNotice(state)]
-      : [],
-  );
-  return texts.map((text) => ({ text, action: systemSettingsLink }));
+const whereWatched = (noticeOf) => (state) =>
+  state.isPro && state.checklists.some((list) => list.isActive && list.geo) ? noticeOf(state) : null;
+
+/** What every screen tells, most pressing first. */
+export function useAppBanners() {
+  return [
+    useBanner(unsavedNotice),
+    useBanner(unreadNotice),
+    useBanner(damageNotice, { dismissal: acknowledgeDamage }),
+  ].filter(Boolean);
 }
 
 export function useHomeBanners() {
   const navigation = useNavigation();
-  const [ending, ended] = useStore((state) => [
-    notices.trialEndingNotice(state),
-    notices.trialEndedNotice(state),
-  ]);
-  return [
-    ...useStorageBanners(),
-    { text: ended, action: dismissing(acknowledgeTrialEnd) },
-    ...useAccessBanners((state) => shownList(state)?.geo),
-    { text: ending, action: { label: 'See Pro', onPress: () => navigation.navigate('Paywall') } },
+  const seePro = { label: 'See Pro', onPress: () => navigation.navigate('Paywall') };
+  const banners = [
+    ...useAppBanners(),
+    useBanner(trialEndedNotice, { action: seePro, dismissal: acknowledgeTrialEnd }),
+    useBanner(whereWatched(locationNotice), { action: systemSettingsLink }),
+    useBanner(whereWatched(notificationNotice), { action: systemSettingsLink }),
+    useBanner(trialEndingNotice, { action: seePro }),
   ];
+  return banners.filter(Boolean);
 }

@@ -13,7 +13,7 @@ export default function useFenceSaving(listId) {
   const { attempt, tell, dialog } = useRules();
   const [isSaved, setSaved] = useState(false);
   const obstacle = useList(listId, ({ geo }, state) =>
-    geo?.armed && state.access?.servicesOn ? null : locationNotice(state),
+    geo?.armed && state.access?.servicesOn ? null : locationNotice(state)?.text,
   );
 
   const isFinished = useRef(false);

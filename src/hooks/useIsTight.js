@@ -1,7 +1,15 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Whether a short screen or large text leaves so little room that Home's bars must give way to the items. */
-export default function useIsTight() {
+/** The screen's height in lines of text, give or take: large text shortens it as much as a small phone does. */
+function useTextHeight() {
   const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < 640;
+  return height / fontScale;
 }
+
+/** Whether Home's extras, such as tips and a second banner, must give way to the items. */
+export default function useIsTight() {
+  return useTextHeight() < 640;
+}
+
+/** Whether even the pager and a second line of status must. */
+export const useIsCramped = () => useTextHeight() < 360;

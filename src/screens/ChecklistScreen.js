@@ -1,46 +1,47 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shownList } from '../checklists/tabs';
 import BannerTray from '../components/BannerTray';
-import ChecklistTabs from '../components/ChecklistTabs';
-import HomeHeader from '../components/HomeHeader';
-import HomeToolbar from '../components/HomeToolbar';
-import ListView from '../components/ListView';
+import BottomBar from '../components/home/BottomBar';
+import ButtonView from '../components/home/ButtonView';
+import ChecklistTabs from '../components/home/ChecklistTabs';
+import HomeHeader from '../components/home/HomeHeader';
+import ListView from '../components/home/ListView';
 import NothingShown from '../components/NothingShown';
 import SafePage from '../components/SafePage';
-import StatusStrip from '../components/StatusStrip';
 import { useHomeBanners } from '../hooks/useBanners';
 import { useStore } from '../hooks/useStore';
 import { column } from '../utils/theme';
-import { deferred, useWarmUp } from './deferred';
-
-const ButtonView = deferred('ButtonView');
+import { useWarmUp } from './deferred';
 
 export default function ChecklistScreen() {
-  const [listId, mode] = useStore((state) => [shownList(state)?.id, state.preferences.lastViewMode]);
+  const [listId, hasItems, mode] = useStore((state) => {
+    const list = shownList(state);
+    return [list?.id, list?.items.length > 0, state.preferences.lastViewMode];
+  });
   const banners = <BannerTray banners={useHomeBanners()} />;
   const { width, height } = useWindowDimensions();
   useWarmUp();
 
-  if (!listId) {
+  if (!hasItems) {
     return (
       <SafePage>
-        <HomeHeader />
+        <HomeHeader listId={listId} />
+        <NothingShown listId={listId} />
         {banners}
-        <NothingShown />
+        <ChecklistTabs listId={listId} />
       </SafePage>
     );
   }
 
   // On a phone held sideways, the bars stand beside the items rather than squeeze them.
   const isSideways = width > height && height < 520;
-  const strip = <StatusStrip listId={listId} />;
+  const bar = <BottomBar listId={listId} mode={mode} />;
   return (
-    <SafePage>
+    <SafePage endsInBar>
       <View style={[styles.fill, isSideways && styles.columns]}>
         <View style={isSideways && styles.side}>
           <HomeHeader listId={listId} />
-          <HomeToolbar listId={listId} mode={mode} />
-          {isSideways && strip}
+          {isSideways && bar}
         </View>
         <View style={styles.fill}>
           <View style={styles.items}>
@@ -48,8 +49,7 @@ export default function ChecklistScreen() {
           </View>
           {/* Below the items, a banner that comes or goes moves no row. */}
           {banners}
-          {!isSideways && strip}
-          <ChecklistTabs listId={listId} />
+          {!isSideways && bar}
         </View>
       </View>
     </SafePage>
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   items: { ...column, flex: 1 },
   columns: { flexDirection: 'row' },
-  side: { width: '44%', minWidth: 300 },
+  side: { width: '44%', minWidth: 300, justifyContent: 'space-between' },
 });

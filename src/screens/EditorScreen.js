@@ -1,17 +1,18 @@
 import { useEffect, useState } from 'react';
 import { renameList, setSequential } from '../checklists/editing';
 import { dropBlankLists } from '../checklists/library';
+import { describeRule } from '../checklists/resetKinds';
 import { isLocked, MAX_TABS } from '../checklists/tabs';
 import Banner from '../components/Banner';
 import DraftField from '../components/DraftField';
 import ItemComposer from '../components/ItemComposer';
 import ItemsEditor from '../components/ItemsEditor';
 import LocationEntry from '../components/LocationEntry';
-import LockedChecklist from '../components/LockedChecklist';
+import LockedChecklist from '../components/library/LockedChecklist';
 import MissingChecklist from '../components/MissingChecklist';
 import Page from '../components/Page';
 import PillButton from '../components/PillButton';
-import ResetRuleEditor from '../components/ResetRuleEditor';
+import ResetRuleEditor from '../components/editor/ResetRuleEditor';
 import ScrollArea from '../components/ScrollArea';
 import Section from '../components/Section';
 import Toggle from '../components/Toggle';
@@ -52,6 +53,7 @@ export default function EditorScreen({ route, navigation }) {
   const status = useList(listId, (list, state) => ({
     isLocked: isLocked(state, list),
     isActive: list.isActive,
+    rule: describeRule(list.resetRule),
   }));
   const [startedBlank] = useState(useList(listId, (list) => list.items.length === 0));
   useEffect(() => () => apply(dropBlankLists), []);
@@ -61,14 +63,15 @@ export default function EditorScreen({ route, navigation }) {
   return (
     <Page
       title="Edit checklist"
-      action={<PillButton once inBar label="Done" onPress={navigation.goBack} />}
+      subtitle={status.rule}
+      action={<PillButton inBar label="Done" onPress={navigation.goBack} />}
       footer={<ItemComposer listId={listId} autoFocus={startedBlank} />}
     >
       <ScrollArea>
         <Banner text={!status.isActive && IN_LIBRARY} />
         <NameSection listId={listId} />
-        <ItemsEditor listId={listId} />
         <ResetRuleEditor listId={listId} />
+        <ItemsEditor listId={listId} />
         <OrderSection listId={listId} />
         <LocationEntry listId={listId} />
       </ScrollArea>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { notificationNotice } from '../checklists/notices';
+import { locationNotice, notificationNotice } from '../checklists/notices';
 import AlertCard from '../components/AlertCard';
 import AlertSettings from '../components/AlertSettings';
 import Banner from '../components/Banner';
@@ -10,7 +10,6 @@ import Page from '../components/Page';
 import PillButton from '../components/PillButton';
 import PlaceChooser from '../components/PlaceChooser';
 import ScrollArea from '../components/ScrollArea';
-import { useAccessBanners } from '../hooks/useBanners';
 import useFenceDraft from '../hooks/useFenceDraft';
 import useFenceSaving from '../hooks/useFenceSaving';
 import useProGate from '../hooks/useProGate';
@@ -30,24 +29,27 @@ function AskBeforeLeaving({ isSafe }) {
 
 function Picker({ listId, saved }) {
   const draft = useFenceDraft(saved);
-  const banners = useAccessBanners(() => saved);
+  const notices = useStore((state) => (saved ? [locationNotice(state), notificationNotice(state)] : []));
   const { save, remove, close, isFinished, shortfall, dialog } = useFenceSaving(listId);
   const [test, setTest] = useState(null);
 
   async function startTest() {
     await askToNotify();
-    setTest({ warning: notificationNotice({ access: { canNotify: await canNotify() } }) });
+    setTest({ warning: notificationNotice({ access: { canNotify: await canNotify() } })?.text });
   }
 
   return (
     <>
-      <Page title="Location" footer={<PillButton once label="Save" onPress={() => save(draft)} />}>
+      <Page title="Location" footer={<PillButton label="Save" onPress={() => save(draft)} />}>
         <AskBeforeLeaving isSafe={() => isFinished.current || !draft.isChanged} />
         <ScrollArea>
-          {!shortfall && banners.map((banner, index) => <Banner key={index} {...banner} />)}
+          {!shortfall &&
+            notices.map((notice, index) => (
+              <Banner key={index} text={notice?.text} action={systemSettingsLink} />
+            ))}
           <PlaceChooser draft={draft} />
           <AlertSettings settings={draft.settings} onChange={draft.change} onTest={startTest} />
-          {saved && <PillButton once look="soft" icon="trash-2" label="Remove location" onPress={remove} />}
+          {saved && <PillButton look="soft" icon="trash-2" label="Remove location" onPress={remove} />}
         </ScrollArea>
       </Page>
       <MessageDialog {...dialog} />

@@ -42,14 +42,8 @@ export default function PaywallScreen({ navigation }) {
   const buttons = (
     <>
       <PurchaseProgress isBusy={isBusy} problem={problem} />
-      <PillButton once label="Buy Pro" disabled={isBusy} onPress={() => ask('buy')} />
-      <PillButton
-        once
-        look="soft"
-        label="Restore purchase"
-        disabled={isBusy}
-        onPress={() => ask('restore')}
-      />
+      <PillButton label="Buy Pro" disabled={isBusy} onPress={() => ask('buy')} />
+      <PillButton look="soft" label="Restore purchase" disabled={isBusy} onPress={() => ask('restore')} />
     </>
   );
   return (

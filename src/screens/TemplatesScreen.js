@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import templates from '../assets/templates.json';
 import { canCreate } from '../checklists/library';
+import { describeRule, startingRule } from '../checklists/resetKinds';
 import AppText from '../components/AppText';
 import MessageDialog from '../components/MessageDialog';
 import Page from '../components/Page';
@@ -24,16 +25,19 @@ export default function TemplatesScreen() {
   return (
     <Page
       title="Templates"
-      footer={<PillButton once look="soft" label="Blank checklist" onPress={() => create(null)} />}
+      footer={<PillButton look="soft" label="Blank checklist" onPress={() => create(null)} />}
     >
       <ScrollArea>
-        {templates.map(({ id, name, items }) => (
-          <Touchable key={id} once onPress={() => create(id)} style={styles.card}>
+        {templates.map((template) => (
+          <Touchable key={template.id} onPress={() => create(template.id)} style={styles.card}>
             <AppText size={18} bold>
-              {name}
+              {template.name}
             </AppText>
-            <AppText size={14} tone="muted" numberOfLines={2}>
-              {`${countOf(items.length, 'item')}: ${items.join(' · ')}`}
+            <AppText size={14} bold tone="primary">
+              {`${countOf(template.items.length, 'item')} · ${describeRule(startingRule(template))}`}
+            </AppText>
+            <AppText size={14} tone="muted">
+              {template.items.join(' · ')}
             </AppText>
           </Touchable>
         ))}

@@ -3,7 +3,7 @@ import { preference } from '../checklists/preferences';
 import { useStore } from '../hooks/useStore';
 import useTimer from '../hooks/useTimer';
 import { preloadSound } from '../services/sound';
-import { moment } from '../utils/wording';
+import { dayAndTime } from '../utils/wording';
 
 const WARM_UP_MS = 200;
 
@@ -32,12 +32,7 @@ export function useWarmUp() {
   const soundId = useStore((state) => preference(state, 'soundId'));
   useTimer(soundId, WARM_UP_MS, () => preloadSound(soundId));
   // Intl is slow to start, and would otherwise start on the first tick.
-  useTimer(true, WARM_UP_MS, () => moment(Date.now(), Date.now()));
+  useTimer(true, WARM_UP_MS, () => dayAndTime(Date.now(), Date.now()));
   // A failure here shows when the part is needed.
-  useTimer(true, WARM_UP_MS, () =>
-    loadParts().then(
-      () => parts.ButtonView(),
-      () => {},
-    ),
-  );
+  useTimer(true, WARM_UP_MS, () => loadParts().catch(() => {}));
 }

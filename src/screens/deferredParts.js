@@ -1,7 +1,7 @@
 // All that List view can start without. On the web this is one file, fetched after the start;
 // on a phone, each part runs only once it is asked for.
 export const parts = {
-  ButtonView: () => require('../components/ButtonView').default,
+  Round: () => require('./RoundScreen').default,
   Library: () => require('./LibraryScreen').default,
   Templates: () => require('./TemplatesScreen').default,
   Editor: () => require('./EditorScreen').default,

@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { openApp, refreshClock } from '../checklists/settle';
+import { leaveApp, openApp, refreshClock } from '../checklists/settle';
 import { MINUTE, refreshZone } from '../utils/wallClock';
 import { followFences, syncFences } from './fenceSync';
 import { onWriteElsewhere } from './otherWindows';
@@ -33,6 +33,7 @@ export function runLifecycle(onOpened) {
     } else if (hasOpened) {
       save();
       if (status !== 'background') return;
+      apply(leaveApp);
       clearTimeout(timer);
       syncFences();
     }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { decode, encode, keyOf } from '../checklists/storedFormat';
+import { decode, keyOf } from '../checklists/storedFormat';
+import { encode } from '../checklists/storedText';
 
 /** Never rejects: a section that can't be had comes back as `{ unread }`. */
 export async function readSection(section, { mayRepair }) {
@@ -16,4 +17,4 @@ export async function readSection(section, { mayRepair }) {
   }
 }
 
-export const writeSection = (section, value) => AsyncStorage.setItem(keyOf(section), encode(value));
+export const writeSection = (section, value) => AsyncStorage.setItem(keyOf(section), encode(section, value));

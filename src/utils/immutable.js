@@ -16,3 +16,12 @@ export function moved(values, from, to) {
 }
 
 export const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+
+/** `compute`, run once for each object. State is never changed in place, so the result holds. */
+export function perObject(compute) {
+  const results = new WeakMap();
+  return (object) => {
+    if (!results.has(object)) results.set(object, compute(object));
+    return results.get(object);
+  };
+}

@@ -8,6 +8,8 @@ const SHARED = {
     onPrimary: '#ffffff',
     done: '#096b51',
     doneSoft: '#e4f9f1',
+    old: '#4a5560',
+    oldSoft: '#e8eaed',
     danger: '#b3261e',
     warningSoft: '#fff3d1',
     shadow: '#0b2b401f',
@@ -20,13 +22,15 @@ const SHARED = {
     onPrimary: '#0a1822',
     done: '#6fe0bb',
     doneSoft: '#0f382e',
+    old: '#c3c9cf',
+    oldSoft: '#33383e',
     danger: '#ffb4ab',
     warningSoft: '#41340f',
     shadow: '#00000066',
   },
 };
 
-// Confirmed looks the same in every theme, so that it can't be mistaken after a change of theme.
+// A fresh tick looks the same in every theme, so that it can't be mistaken after a change of theme.
 const FIXED = {
   mint: '#43cea2',
   onMint: '#0b2b40',
@@ -104,11 +108,19 @@ export function palette(themeId, scheme) {
   return { ...FIXED, ...SHARED[scheme], ...theme[scheme], deep: theme.deep };
 }
 
+/** The colours of a tick, by its standing: its fill and what is drawn on that, and a ground with its ink. */
+export const TICK_TONES = {
+  fresh: { fill: 'mint', onFill: 'onMint', ground: 'doneSoft', ink: 'done' },
+  old: { fill: 'old', onFill: 'oldSoft', ground: 'oldSoft', ink: 'old' },
+};
+
 export const TARGET = 48;
 const CONTENT_WIDTH = 720;
 export const BAR_TEXT_SCALE = 1.2;
 
 export const column = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' };
+
+export const dimmed = { opacity: 0.4 };
 
 export const cardSurface = (colors) => ({
   backgroundColor: colors.card,

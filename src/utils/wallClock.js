@@ -2,7 +2,8 @@
 // So every offset comes from Intl, and a Date only ever carries a calendar day.
 
 export const MINUTE = 60_000;
-export const DAY = 24 * 60 * MINUTE;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
 
 const NUMERIC = {
   year: 'numeric',
@@ -27,6 +28,9 @@ export function perZone(key, compute) {
 }
 
 export const startOfMinute = (at) => Math.floor(at / MINUTE) * MINUTE;
+
+/** As read off a clock, so that an age always agrees with the time beside it. */
+export const minutesBetween = (from, to) => (startOfMinute(to) - startOfMinute(from)) / MINUTE;
 
 function offsetAt(at) {
   const instant = startOfMinute(at);

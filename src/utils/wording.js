@@ -1,4 +1,4 @@
-import { dayAt, DAY, perZone, startOfMinute } from './wallClock';
+import { dayAt, DAY, minutesBetween, perZone, startOfMinute } from './wallClock';
 
 const FORMATS = {
   clock: { timeStyle: 'short' },
@@ -27,13 +27,36 @@ function dayName(at, now) {
 /** "today 06:00", "tomorrow 06:00" or "Mon 4 Jan 06:00". */
 export const dayAndTime = (at, now) => `${dayName(at, now)} ${clockTime(at)}`;
 
-/** As `dayAndTime`, with `todayPrefix` in place of "today". */
-export const moment = (at, now, todayPrefix = '') => dayAndTime(at, now).replace('today ', todayPrefix);
+/** As `dayAndTime`, but today goes without saying. */
+export const timeSinceToday = (at, now) => dayAndTime(at, now).replace('today ', '');
 
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 
-export function confirmedLine({ confirmedAt }, now) {
-  return confirmedAt ? `Confirmed ${moment(Date.parse(confirmedAt), now)}` : 'Confirmed';
+/** "25 min", "5 h" or "26 days". */
+export function ageText(at, now) {
+  const minutes = minutesBetween(at, now);
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 48) return countOf(Math.round(hours / 24), 'day');
+  return hours > 0 ? `${hours} h` : `${minutes} min`;
+}
+
+export const agoText = (at, now) => (minutesBetween(at, now) < 1 ? 'just now' : `${ageText(at, now)} ago`);
+
+function sharedStart(letters, other) {
+  const length = letters.findIndex((letter, index) => letter !== other[index]);
+  return length === -1 ? letters.length - 1 : length;
+}
+
+/** The names, with the start cut off any that would look like another when only `room` letters show. */
+export function toldApart(names, room) {
+  const spelt = names.map((name) => [...name]);
+  return spelt.map((letters, index) => {
+    const others = spelt.filter((_, at) => names[at] !== names[index]);
+    const shared = Math.max(0, ...others.map((other) => sharedStart(letters, other)));
+    if (letters.length <= room || shared < room - 3) return names[index];
+    const wordStart = letters.lastIndexOf(' ', shared) + 1;
+    return `…${letters.slice(shared - wordStart < room - 3 ? wordStart : shared).join('')}`;
+  });
 }

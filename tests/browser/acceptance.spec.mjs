@@ -17,7 +17,7 @@ test('acceptance 1: a fresh install shows onboarding and 7 days left', async ({ 
   for (const text of ['Tap to confirm', 'Double-tap to unconfirm', 'Swipe', '7 days left'])
     await expect(app.text(text)).toBeVisible();
   await page.reload();
-  await expect(app.text('Create your first checklist')).toBeVisible();
+  await expect(app.text('Did I lock the door?')).toBeVisible();
 });
 
 test('acceptance 2: a template is copied into an editable, active checklist', async ({ app, page }) => {
@@ -66,7 +66,7 @@ test('acceptance 5: yesterday’s ticks are gone after 06:00, and never drawn', 
   );
   await expect(app.row('Item 4')).not.toBeChecked();
   await expect(app.count).toHaveText('0 / 4');
-  await expect(app.text('Reset at 06:00, was 4 / 4')).toBeVisible();
+  await expect(app.text('Last round: 4 / 4, yesterday 22:00')).toBeVisible();
   await expect(app.text('Daily · resets tomorrow 06:00')).toBeVisible();
   expect(await page.evaluate(() => window.sawTick)).toBe(false);
 });
@@ -115,9 +115,10 @@ test('acceptance 8: after the trial one checklist is active, the others locked, 
   const lists = manyLists(3, 3, { geo: fence(), at: Date.now() - 60_000 });
   lists[1].lastUsedAt = iso(Date.now());
   await app.open(stored(lists, { entitlement: trialFrom(8) }));
+  await app.press(/^Your trial has ended/);
   await expect(app.text('“List 2” stays active, with 2 others locked')).toBeVisible();
   await expect(app.tabs).toHaveCount(0);
-  await app.press('OK');
+  for (const name of ['OK', /^Dismiss/]) await app.press(name);
   await page.reload();
   await expect(app.count).toBeVisible();
   await expect(app.text('Your trial has ended')).toBeHidden();

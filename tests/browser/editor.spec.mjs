@@ -83,7 +83,7 @@ test('a drag held at the edge scrolls to the end of a long list', async ({ app, 
   await edit(app, { size: 25 });
   const from = await middleOf(handle(page, 'Item 1'));
   await app.finger.down(from);
-  for (const y of [from.y + 30, 500, 770]) await app.finger.move({ ...from, y });
+  for (const y of [from.y + 30, 600, 770]) await app.finger.move({ ...from, y });
   await expect(handle(page, 'Item 25')).toBeInViewport();
   await app.pause();
   await app.finger.up();
@@ -103,22 +103,21 @@ test('the field in use stays in view when a keyboard takes half the screen', asy
   await expect(app.field('New item')).toBeFocused();
 });
 
-test('a reset time is typed, nudged or slid, with the next reset shown live', async ({ app, page }) => {
+test('a reset time is typed or nudged, with the next reset shown', async ({ app, page }) => {
   await page.clock.setFixedTime('2027-01-06T12:00Z');
   await edit(app, { confirmed: 2, at: Date.parse('2027-01-01T12:00Z') });
   await app.press('Daily', 'radio');
   await app.field('Reset time').fill('6 pm');
+  await page.keyboard.press('Enter');
   await expect(app.text('Next reset: today 18:00')).toBeVisible();
   await app.field('Reset time').fill('25:00');
+  await page.keyboard.press('Enter');
   await expect(app.text('Hours go from 0 to 23.')).toBeVisible();
-  const slider = page.getByRole('slider', { name: 'Time of day' });
-  await slider.scrollIntoViewIfNeeded();
-  await app.finger.slide(await middleOf(slider), -180, 0);
-  await app.press('5 minutes later');
-  await expect(app.text('Next reset: tomorrow 00:05')).toBeVisible();
+  await app.tap(page.getByRole('button', { name: '15 minutes later' }), 2);
+  await expect(app.text('Next reset: today 18:30')).toBeVisible();
   await app.press('Weekly', 'radio');
   await app.press('Sun', 'radio');
   await app.press('Done');
-  await expect(app.text(/Weekly · resets Sun,? 10 Jan 00:05/)).toBeVisible();
+  await expect(app.text(/Weekly · resets Sun,? 10 Jan 18:30/)).toBeVisible();
   await expect(app.count).toHaveText('2 / 4');
 });

@@ -1,5 +1,5 @@
 import { manyLists, stored } from '../support/data.js';
-import { doubleText } from '../support/largeText.mjs';
+import { setDoubleText } from '../support/largeText.mjs';
 import { expect, test } from './app.mjs';
 
 const LONG_TITLE = 'The side gate by the bins is bolted top and bottom and the key is on its hook ok';
@@ -58,15 +58,14 @@ for (const view of ['button', 'list']) {
     page,
   }) => {
     await page.setViewportSize(SCREENS['a small phone']);
+    await setDoubleText(page);
     await app.open(stored(manyLists(5, 5, { titles: [LONG_TITLE] }), { view }));
-    const title = app.text(LONG_TITLE);
+    const title = page.getByText(LONG_TITLE, { exact: true });
     await title.waitFor();
-    await page.evaluate(doubleText);
     await expect(title).toBeInViewport({ ratio: 0.4 });
     const { x, y } = await title.boundingBox();
     await app.finger.taps([{ x: x + 20, y: y + 20 }]);
     await expect(app.count).toHaveText('1 / 1');
-    await page.evaluate(doubleText);
     await expect(app.text("You're set")).toBeInViewport({ ratio: 1 });
     expect(await undersized(page)).toEqual([]);
   });

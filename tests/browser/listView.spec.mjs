@@ -68,7 +68,7 @@ test('recycled rows show their own item’s state', async ({ app, page }) => {
   );
   await app.open(stored([list]));
   for (const number of [30, 61, 100, 45, 1]) {
-    await app.list.evaluate((view, top) => (view.scrollTop = top), (number - 3) * 73);
+    await app.list.evaluate((view, top) => (view.scrollTop = top), (number - 3) * 59);
     await expect(app.row(`Item ${number}`)).toBeInViewport();
     const rows = await page
       .getByRole('checkbox')
@@ -97,7 +97,7 @@ test('each tab opens on its own first open item, with its own ticks', async ({ a
   );
   await app.open(stored(lists));
   for (const name of ['Short', 'Long', 'Fresh', 'Long', 'Fresh', 'Short']) {
-    await app.press(name, 'tab');
+    await app.press(new RegExp(`^${name},`), 'tab');
     const [, confirmed] = sizes[name];
     await expect(app.row(`${name} ${confirmed + 1}`)).toBeInViewport({ ratio: 0.95 });
     const rows = await page
@@ -122,14 +122,12 @@ test('sequential mode keeps the first open row in view', async ({ app }) => {
 });
 
 test('mashing one spot confirms one item, though the next row scrolls under the finger', async ({ app }) => {
-  await start(app, { size: 8, sequential: true });
-  await app.finger.taps(
-    await Promise.all([1, 2, 3, 4, 5, 6].map((number) => middleOf(app.row(`Item ${number}`)))),
-  );
+  await start(app, { size: 11, sequential: true });
+  for (let number = 1; number <= 9; number += 1) await app.tap(app.row(`Item ${number}`));
   await app.pause();
-  await app.finger.taps(Array(10).fill(await middleOf(app.row('Item 7'))), 150);
-  await expect(app.row('Item 8')).toBeInViewport({ ratio: 0.95 });
-  await expect(app.count).toHaveText('7 / 8');
+  await app.finger.taps(Array(10).fill(await middleOf(app.row('Item 10'))), 150);
+  await expect(app.row('Item 11')).toBeInViewport({ ratio: 0.95 });
+  await expect(app.count).toHaveText('10 / 11');
 });
 
 test('a reset while the list is on screen goes back to the first item', async ({ app, page }) => {
@@ -143,7 +141,7 @@ test('a reset while the list is on screen goes back to the first item', async ({
   await expect(app.row('Item 41')).toBeInViewport();
   await app.pause();
   await page.clock.fastForward('10:00');
-  await expect(app.text('Reset at 06:00, was 40 / 60')).toBeVisible();
+  await expect(app.text('Last round: 40 / 60, today 05:00')).toBeVisible();
   await expect(app.row('Item 1')).toBeInViewport();
 });
 
@@ -177,4 +175,38 @@ test('two browser tabs keep each other’s ticks', async ({ app, page, context }
   await page.bringToFront();
   await app.tap(app.row('Item 1'));
   await expect(other.getByTestId('progress-count')).toHaveText('2 / 4');
+});
+
+test('at 650 ms a tap, every tap on "Up next" counts while the list scrolls itself', async ({
+  app,
+  page,
+}) => {
+  await start(app, { size: 30, sequential: true });
+  for (let number = 1; number <= 24; number += 1) {
+    await app.tap(app.row(`Item ${number}`));
+    await expect(app.count).toHaveText(`${number} / 30`);
+    await page.waitForTimeout(650);
+  }
+});
+
+test('the list keeps its place, and only its own rows, behind another screen', async ({ app, page }) => {
+  await start(app, { size: 60 });
+  await app.list.evaluate((list) => (list.scrollTop = 1200));
+  await expect(app.row('Item 25')).toBeInViewport();
+  for (const name of ['Settings', 'Back', 'Edit', 'Done']) await app.press(name);
+  expect(await scrollTop(app)).toBe(1200);
+  await expect(app.row('Item 25')).toBeInViewport();
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(30);
+});
+
+test('a checklist made behind a scrolled one opens on its first row', async ({ app, page }) => {
+  await start(app, { size: 60, confirmed: 40 });
+  for (const name of ['Library', 'New checklist', /^Office closing/, 'Done', 'Back']) await app.press(name);
+  await expect(app.row('Everyone out')).toBeInViewport({ ratio: 1 });
+  for (const name of ['Library', 'New checklist', 'Blank checklist']) await app.press(name);
+  await page.keyboard.type('One\nTwo\nThree\n');
+  for (const name of ['Done', 'Back']) await app.press(name);
+  for (const title of ['One', 'Three']) await expect(app.row(title)).toBeInViewport({ ratio: 1 });
+  await app.press(/^Lockup/, 'tab');
+  await expect(app.row('Item 41')).toBeInViewport({ ratio: 0.95 });
 });

@@ -135,11 +135,11 @@ describe('with the app closed', () => {
     const tab = () => screen().getByRole('tab', { name: /List \d/, selected: true });
     device.notifications.lastTap = tapOn(lists[1]);
     await launch(stored(lists));
-    expect(tab()).toBe(screen().getByRole('tab', { name: 'List 2' }));
+    expect(tab()).toBe(screen().getByRole('tab', { name: /^List 2/ }));
     await press('Settings');
     await act(() => device.process.tapListeners.forEach((listener) => listener(tapOn(lists[0]))));
     await pass(1000);
-    expect(tab()).toBe(screen().getByRole('tab', { name: 'List 1' }));
+    expect(tab()).toBe(screen().getByRole('tab', { name: /^List 1/ }));
   });
 });
 
@@ -229,6 +229,24 @@ describe('under "while using"', () => {
     await moveTo(AWAY);
     expect(sees('Before you go')).toBe(true);
   });
+});
+
+test.each([
+  ['the background task', 'always', kill],
+  ['the watcher', 'whileUsing', () => {}],
+])('with "Reset when I come back", %s guards the second departure of the day', async (_, granted, close) => {
+  device.location.granted = granted;
+  await start({ confirmed: 4 });
+  await press('Edit');
+  await press('Reset when I come back', 'switch');
+  for (const position of [AWAY, HERE]) {
+    await close();
+    jest.setSystemTime(Date.now() + DAY / 8);
+    await moveTo(position);
+  }
+  expect(onDisk('checklists')[0].items.filter((item) => item.confirmed)).toEqual([]);
+  await moveTo(AWAY);
+  expect(posted().length > 0 || sees('Before you go')).toBe(true);
 });
 
 test('an alert that couldn’t be sent waits for the app, unless the user has come back', async () => {

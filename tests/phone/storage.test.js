@@ -76,7 +76,7 @@ test('a failed read writes nothing, and a later one keeps both the stored lists 
   await leaveAndReturn();
   expect(onDisk('checklists').map(({ name }) => name)).toEqual(['Lockup', 'Road trip']);
   expect(onDisk('entitlement').proPurchased).toBe(true);
-  await press('Lockup', 'tab');
+  await press(/^Lockup/, 'tab');
   expect([count(), sees(/couldn’t be read/)]).toEqual(['0 / 4', false]);
 });
 

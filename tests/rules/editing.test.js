@@ -5,9 +5,11 @@ import { readCoordinates } from '../../src/checklists/geography';
 import { createList, deleteList, duplicateList } from '../../src/checklists/library';
 import { readTitles } from '../../src/checklists/text';
 import { confirmItem } from '../../src/checklists/ticks';
-import { readTime } from '../../src/checklists/timeOfDay';
+import { readMinutes, timeOf } from '../../src/checklists/timeOfDay';
 import { checklist, manyLists } from '../support/data';
 import { appWith } from './support/app';
+
+const readTime = (text) => timeOf(readMinutes(text));
 
 const FAMILY = '👨‍👩‍👧‍👦';
 

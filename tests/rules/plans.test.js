@@ -101,7 +101,7 @@ test('no run of actions passes the tab limit, and expiry followed by purchase lo
     const list = app.state.checklists[pick % app.state.checklists.length];
     const listId = list?.id;
     ({
-      create: () => app.do(createList, { listId: `new${step}`, templateId: 'home-lockup' }),
+      create: () => app.do(createList, { listId: `new${step}`, templateId: 'travel-prep' }),
       duplicate: () => app.do(duplicateList, { sourceId: listId, listId: `new${step}` }),
       delete: () => app.do(deleteList, { listId }),
       toggle: () => app.do(setActive, { listId, isActive: !list?.isActive }),

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { DEFAULT_PREFERENCES } from '../../src/checklists/preferences';
-import { decode, encode, keyOf, SECTIONS } from '../../src/checklists/storedFormat';
+import { decode, keyOf, SECTIONS } from '../../src/checklists/storedFormat';
+import { encode } from '../../src/checklists/storedText';
 import sample from '../fixtures/format-1.json';
 import { checklist, daily, fence, wrap } from '../support/data';
 import { appWith } from './support/app';
@@ -10,7 +11,7 @@ test.each(SECTIONS)('the sample of format 1 opens whole: %s', (section) => {
   const text = sample[keyOf(section)];
   const { value, isDamaged } = decode(section, text);
   expect(isDamaged).toBeFalsy();
-  expect(JSON.parse(encode(value)).data).toEqual(JSON.parse(text).data);
+  expect(JSON.parse(encode(section, value)).data).toEqual(JSON.parse(text).data);
 });
 
 test.each(['', '{', 'null', '[]', '{"data":[]}', '{"version":1,"data":7}', '{"version":"1","data":[]}'])(

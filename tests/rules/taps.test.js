@@ -1,21 +1,31 @@
 import * as fc from 'fast-check';
-import { continueAdvance, cursorIndex, stepCursor, switchView } from '../../src/checklists/cursor';
+import {
+  cursorIndex,
+  goToItem,
+  nextOpenItem,
+  showsSummary,
+  stepCursor,
+  switchView,
+} from '../../src/checklists/cursor';
 import { addItems, deleteItem, moveItem, renameItem, setSequential } from '../../src/checklists/editing';
 import { isComplete, ringFraction } from '../../src/checklists/progress';
 import { tapItem } from '../../src/checklists/taps';
-import { resetList } from '../../src/checklists/ticks';
-import { AUTO_ADVANCE, checklist, daily, DAY } from '../support/data';
+import { confirmItem, resetList } from '../../src/checklists/ticks';
+import { AUTO_ADVANCE, checklist, daily, DAY, HOUR, manyLists } from '../support/data';
 import { appWith, NOON } from './support/app';
 
-const start = (fields, options) => appWith([checklist({ at: NOON, ...fields })], options);
+const start = (fields, options) =>
+  appWith([checklist({ at: NOON, ...fields })], { view: 'button', ...options });
 const cursor = (app) => cursorIndex(app.state, app.list);
 
 /** Taps a row, or the large button, after each gap. Returns the item last under the finger. */
 function tap(app, row, ...gaps) {
   let item;
   for (const gap of gaps) {
+    // The screen is a moment behind, so a reset can slip in under the finger.
+    app.wait(Math.max(0, gap - 60));
     item = app.list.items[row === 'button' ? cursor(app) : row];
-    app.wait(gap);
+    app.wait(Math.min(gap, 60));
     const view = row === 'button' ? 'button' : 'list';
     app.do(tapItem, { itemId: item.id, view, at: app.now, looksConfirmed: item.confirmed });
   }
@@ -57,10 +67,7 @@ test('fast taps on different rows all count', () => {
 
 test('mashing the button confirms one item, however far it advances', () => {
   const app = start({}, { actions: AUTO_ADVANCE });
-  for (let count = 0; count < 10; count += 1) {
-    tap(app, 'button', 200);
-    app.do(continueAdvance);
-  }
+  tap(app, 'button', ...Array(10).fill(200));
   expect([app.ticks, cursor(app)]).toEqual(['1000', 1]);
 });
 
@@ -74,21 +81,92 @@ test('a swipe ends the burst', () => {
 
 test('the button takes no confirm until the next item has settled', () => {
   const app = start({ sequential: true });
-  tap(app, 'button', 0);
-  app.do(continueAdvance);
-  tap(app, 'button', 450);
-  expect(app.ticks).toBe('1000');
-  app.do(continueAdvance);
+  tap(app, 'button', 0, 450);
+  expect([app.ticks, app.state.hint.text]).toEqual(['1000', expect.stringMatching('still arriving')]);
   tap(app, 'button', 400);
   expect(app.ticks).toBe('1100');
+});
+
+test('an advance ends by its deadline with no timer, even if the clock goes back', () => {
+  const app = start({ sequential: true });
+  tap(app, 'button', 0);
+  app.wait(-HOUR);
+  tap(app, 'button', 0);
+  expect(app.ticks).toBe('1100');
+});
+
+describe.each([
+  ['sequential mode', { sequential: true }, {}],
+  ['Auto-advance', {}, { actions: AUTO_ADVANCE }],
+])('with %s', (_, fields, options) => {
+  test.each([450, 700, 2000])('a double-tap %i ms after a stray tap takes it back, and says so', (gap) => {
+    const app = start({ confirmed: 2, ...fields }, options);
+    tap(app, 'button', 0, gap, 120);
+    app.wait(3000);
+    expect([app.ticks, cursor(app), app.state.hint.text]).toEqual(['1100', 2, 'Reopened “Item 3”']);
+  });
+
+  test('a later double-tap confirms the next item', () => {
+    const app = start(fields, options);
+    tap(app, 'button', 0, 2001, 120);
+    expect(app.ticks).toBe('1100');
+  });
+
+  test('someone who double-taps every item gets through', () => {
+    const app = start(fields, options);
+    tap(app, 'button', 0, 120, 700, 120, 700, 120, 700, 120);
+    expect(app.ticks).toBe('1111');
+  });
+
+  test('a swipe between says that the double-tap is meant for what is on show', () => {
+    const app = start(fields, options);
+    tap(app, 'button', 0);
+    app.wait(600);
+    app.do(stepCursor, { by: 0 });
+    tap(app, 'button', 100, 120);
+    expect(app.ticks).toBe('1100');
+  });
+});
+
+test('the next open item wraps round to one that was skipped, so that none is forgotten', () => {
+  const app = start({}, { actions: AUTO_ADVANCE });
+  app.confirm(1, 2);
+  app.do(goToItem, { itemId: app.list.items[3].id });
+  expect(nextOpenItem(app.state, app.list).title).toBe('Item 1');
+  tap(app, 'button', 0);
+  app.wait(600);
+  expect([app.ticks, cursor(app)]).toEqual(['0111', 0]);
+});
+
+test('in List view the next open item is the first, and then follows the row last confirmed', () => {
+  const app = start({}, { view: 'list' });
+  expect(nextOpenItem(app.state, app.list).title).toBe('Item 1');
+  tap(app, 2, 0);
+  expect(nextOpenItem(app.state, app.list).title).toBe('Item 4');
+});
+
+test('the summary waits while the user is still tapping the last item, and follows a swipe past it', () => {
+  const app = start({ confirmed: 3 });
+  tap(app, 'button', 0, 700);
+  app.wait(700);
+  expect(showsSummary(app.state, app.list)).toBe(false);
+  app.do(stepCursor, { by: 1 });
+  expect(showsSummary(app.state, app.list)).toBe(true);
+});
+
+test('a checklist that is not on Home takes no tick, which nobody would see being made', () => {
+  const app = appWith(manyLists(2, 1, { at: NOON }));
+  const { id: listId, items } = app.state.checklists[1];
+  app.do(confirmItem, { listId, itemId: items[0].id });
+  expect(app.state.checklists[1].items[0].confirmed).toBe(false);
 });
 
 test('a reset drops a pending advance and goes back to the first item', () => {
   const app = start({ confirmed: 2, resetRule: daily('12:01') }, { actions: AUTO_ADVANCE });
   tap(app, 'button', 59_900);
   app.wait(200);
-  app.do(continueAdvance);
-  expect([app.ticks, cursor(app), app.state.advance]).toEqual(['0000', 0, null]);
+  app.wait(1000);
+  expect([app.ticks, cursor(app)]).toEqual(['0000', 0]);
 });
 
 test('sequential mode blocks moving past an open item, and lets the user go back to unconfirm', () => {
@@ -154,7 +232,7 @@ test('after any run of taps, swipes, edits and restarts, every tick traces to a 
           row: () => note(tap(app, row, gap)),
           button: () => note(tap(app, 'button', gap)),
           swipe: () => app.do(stepCursor, { by: pick % 2 ? 1 : -1 }),
-          advance: () => app.do(continueAdvance),
+          advance: () => app.wait(gap),
           view: () => app.do(switchView, { mode: pick % 2 ? 'list' : 'button' }),
           add: () => app.do(addItems, { text, batchId: `batch${step}` }),
           rename: () => app.do(renameItem, { itemId, text }) || text === title || taps.delete(itemId),

@@ -3,10 +3,12 @@ import { palette } from '../../src/utils/theme';
 
 // Each tone of text, and the grounds that it is drawn on.
 const GROUNDS = {
-  text: ['page', 'card', 'tint', 'doneSoft', 'warningSoft'],
+  text: ['page', 'card', 'tint', 'doneSoft', 'oldSoft', 'warningSoft'],
   muted: ['page', 'card', 'tint'],
   primary: ['page', 'card', 'tint'],
   done: ['card', 'tint', 'doneSoft'],
+  old: ['card', 'tint', 'oldSoft'],
+  oldSoft: ['old'],
   danger: ['page', 'card'],
   onPrimary: ['primary', 'danger'],
   onMint: ['mint'],

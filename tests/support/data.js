@@ -1,7 +1,9 @@
 // Stored data for tests and the benchmark.
 const { randomUUID } = require('node:crypto');
 
-const DAY = 86_400_000;
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
 const HOME = { latitude: 51.5, longitude: -0.12 };
 
 const iso = (at) => new Date(at).toISOString();
@@ -41,6 +43,7 @@ const manyLists = (count, active, fields) =>
   );
 
 const daily = (time) => ({ kind: 'daily', time, weekday: null });
+const weekly = (weekday, time) => ({ kind: 'weekly', time, weekday });
 const ON_OPEN = { kind: 'onOpen', time: null, weekday: null };
 
 const fence = (fields) => ({
@@ -94,12 +97,15 @@ module.exports = {
   fence,
   FREE,
   HOME,
+  HOUR,
   iso,
   manyLists,
   metresNorth,
+  MINUTE,
   ON_OPEN,
   PRO,
   stored,
   trialFrom,
+  weekly,
   wrap,
 };

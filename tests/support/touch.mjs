@@ -29,6 +29,13 @@ export async function fingerOn(page) {
     move: (point) => send('touchMove', point),
     up: () => send('touchEnd'),
 
+    /** A tap with a finger on each point. */
+    async together(points) {
+      const touchPoints = points.map((point, id) => ({ ...point, id }));
+      await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+      await send('touchEnd');
+    },
+
     /** Each tap carries its own time, so that a busy machine can't stretch a double-tap into two. */
     async taps(points, gapMs = 100) {
       const start = Date.now();

@@ -1,5 +1,6 @@
 // What a user sees and does on the running app.
 const { device } = require('./device');
+const fingers = require('./fingers');
 const { act, pass } = require('./phone');
 
 const screen = () => device.process.library.screen;
@@ -10,14 +11,16 @@ const sees = (text) => screen().queryAllByText(text).length > 0;
 const bigButton = () => screen().getByTestId('confirm-button');
 const row = (title) => screen().getByRole('checkbox', { name: new RegExp(`^${title},`) });
 
-const touchAt = (y) => ({
-  nativeEvent: { identifier: 0, pageX: 200, pageY: y, timestamp: performance.now() },
-});
+/** The large button's item and its place: "2 of 4". */
+const place = () => bigButton().props['aria-label'].match(/item (\d+ of \d+)$/)[1];
+const summary = () => screen().queryByTestId('round-summary');
+const offers = (name) => screen().queryAllByRole('button', { name }).length > 0;
 
 async function tap(element, { slide = 0, holdMs = 0 } = {}) {
-  await fire(element, 'touchStart', touchAt(300));
+  const [finger] = await fingers.land(element);
   if (holdMs) await pass(holdMs);
-  await fire(element, 'touchEnd', touchAt(300 + slide));
+  if (slide) await fingers.slide(finger, slide);
+  await fingers.lift(finger);
 }
 
 async function doubleTap(element) {
@@ -49,11 +52,14 @@ module.exports = {
   count,
   doubleTap,
   fire,
+  offers,
+  place,
   press,
   readerAction,
   row,
   screen,
   sees,
+  summary,
   swipe,
   tap,
   type,

@@ -2,7 +2,9 @@ import { adopt } from '../../../src/checklists/loading';
 import { Refusal } from '../../../src/checklists/refusal';
 import { openApp, settle } from '../../../src/checklists/settle';
 import { INITIAL_STATE } from '../../../src/checklists/state';
-import { decode, encode, keyOf, SECTIONS } from '../../../src/checklists/storedFormat';
+import { decode, keyOf, SECTIONS } from '../../../src/checklists/storedFormat';
+import { encode } from '../../../src/checklists/storedText';
+import { confirmItem } from '../../../src/checklists/ticks';
 import { refreshZone } from '../../../src/utils/wallClock';
 import { stored } from '../../support/data';
 
@@ -41,6 +43,9 @@ export function appWith(checklists, options, now = NOON) {
     get titles() {
       return this.list.items.map((item) => item.title);
     },
+    get alerts() {
+      return this.state.leavingIds;
+    },
     /** Acts on the first checklist unless told otherwise, and returns any refusal. */
     do(rule, input) {
       try {
@@ -51,6 +56,9 @@ export function appWith(checklists, options, now = NOON) {
         throw error;
       }
     },
+    confirm(...indexes) {
+      for (const index of indexes) this.do(confirmItem, { itemId: this.list.items[index].id });
+    },
     at(time) {
       this.now = typeof time === 'string' ? Date.parse(time) : time;
       this.state = settle(this.state, this.now);
@@ -60,7 +68,7 @@ export function appWith(checklists, options, now = NOON) {
     },
     restart() {
       this.state = opened(
-        Object.fromEntries(SECTIONS.map((section) => [keyOf(section), encode(this.state[section])])),
+        Object.fromEntries(SECTIONS.map((section) => [keyOf(section), encode(section, this.state[section])])),
         this.now,
       );
     },

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import useLoaded from '../../hooks/useLoaded';
+import TickMark from '../TickMark';
+import loadMotion from './loadMotion';
+
+/** The ring on the large button, holding a tick of `tickColor` once confirmed. `ref.play(id)` animates it. */
+export default function ConfirmMark({ ref, size, color, tickColor }) {
+  const motion = useLoaded(loadMotion);
+  const circle = { width: size, height: size, borderRadius: size / 2 };
+  const ring = (
+    <View style={[styles.ring, circle, { borderColor: color }, tickColor && { backgroundColor: color }]}>
+      {tickColor && <TickMark size={size} color={tickColor} />}
+    </View>
+  );
+  if (!motion) return ring;
+  return (
+    <motion.ConfirmEffect ref={ref} rippleStyle={[circle, { backgroundColor: color }]}>
+      {ring}
+    </motion.ConfirmEffect>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center', borderWidth: 4 },
+});

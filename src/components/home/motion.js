@@ -1,0 +1,3 @@
+// All that needs Reanimated or gesture-handler. It loads as one part, after the screen that uses it is up.
+export { default as ConfirmEffect } from './ConfirmEffect';
+export { SwipeCard, SwipeNeighbours } from './Swipe';
