@@ -1,25 +1,12 @@
-import { mapSame, moved, patch } from '../utils/immutable';
+import { mapSame, patch } from '../utils/immutable';
 import { toIso } from '../utils/wallClock';
 import { withinCapacity } from './capacity';
 import { requirePro } from './entitlement';
-import { untick } from './progress';
-import { Refusal } from './refusal';
 import { changedRule, kindOf } from './resetKinds';
 import { changeList, findList } from './state';
 import { isLocked } from './tabs';
-import { LIMITS, readName, readTitles } from './text';
+import { LIMITS, readName } from './text';
 import { MINUTES_A_DAY, minutesOf, readMinutes, timeOf } from './timeOfDay';
-
-/** `batchId` is fresh for each call, which keeps the ids unique and the rules pure. */
-export function newItems(titles, batchId) {
-  return titles.map((title, position) => ({
-    id: `${batchId}.${position}`,
-    title,
-    position,
-    confirmed: false,
-    confirmedAt: null,
-  }));
-}
 
 /** Patches a checklist with the fields that `edit` returns. */
 export function editList(state, listId, now, edit) {
@@ -30,7 +17,7 @@ export function editList(state, listId, now, edit) {
   });
 }
 
-function editItems(state, listId, now, edit) {
+export function editItems(state, listId, now, edit) {
   return editList(state, listId, now, ({ items }) => ({
     items: mapSame(edit(items), (item, position) => patch(item, { position })),
   }));
@@ -69,36 +56,3 @@ export const setResetTime = (state, { listId, text }, now) =>
 
 export const nudgeResetTime = (state, { listId, by }, now) =>
   moveResetTime(state, listId, now, (minutes) => minutes + by);
-
-export function addItems(state, { listId, text, batchId }, now) {
-  const add = (items) => [...items, ...newItems(readTitles(text, LIMITS.items - items.length), batchId)];
-  return withinCapacity(state, editItems(state, listId, now, add));
-}
-
-/** The first line renames the item, and any further lines become items after it. */
-export function renameItem(state, { listId, itemId, text, batchId }, now) {
-  const rename = (items) => {
-    const [title, ...more] = readTitles(text, Math.max(1, LIMITS.items - items.length + 1));
-    // The tick vouched for the old words, so it goes with them.
-    const retitled = (item) => (item.title === title ? item : untick({ ...item, title }));
-    return items.flatMap((item) =>
-      item.id === itemId ? [retitled(item), ...newItems(more, batchId)] : item,
-    );
-  };
-  return withinCapacity(state, editItems(state, listId, now, rename));
-}
-
-export function deleteItem(state, { listId, itemId }, now) {
-  return editItems(state, listId, now, (items) => {
-    if (items.length === 1)
-      throw new Refusal('A checklist needs one item. Add another before deleting this one.');
-    return items.filter((item) => item.id !== itemId);
-  });
-}
-
-export function moveItem(state, { listId, itemId, to }, now) {
-  return editItems(state, listId, now, (items) => {
-    const from = items.findIndex((item) => item.id === itemId);
-    return from === -1 || from === to ? items : moved(items, from, to);
-  });
-}

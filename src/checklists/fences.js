@@ -3,6 +3,7 @@ import { MINUTE, toIso } from '../utils/wallClock';
 import { withinCapacity } from './capacity';
 import { goToItem } from './cursor';
 import { editList } from './editing';
+import { withUndo } from './editUndo';
 import { requirePro } from './entitlement';
 import { tickTime } from './freshness';
 import { openItems } from './progress';
@@ -60,10 +61,19 @@ export function saveFence(state, { listId, latitude, longitude, label, radiusM, 
     const base = isSameCircle ? geo : { ...circle, lastInsideAt: null, resetsOnReturn: geo?.resetsOnReturn };
     return { geo: { ...base, label, alertStyle, volume: clamp(volume, 0, 1), armed: canArm(state) } };
   });
-  return withinCapacity(state, saved);
+  // Undoing an earlier removal would now throw this place away.
+  const edits = state.edits.filter((edit) => !edit.geo || edit.listId !== listId);
+  return withinCapacity(state, { ...saved, edits });
 }
 
-export const removeFence = (state, { listId }, now) => editList(state, listId, now, () => ({ geo: null }));
+export function removeFence(state, { listId }, now) {
+  const { geo } = findList(state, listId) ?? {};
+  if (!geo) return state;
+  const removed = editList(state, listId, now, () => ({ geo: null }));
+  // Unwatched meanwhile, it comes back knowing nothing of where the device is.
+  const forgotten = { ...geo, lastInsideAt: null, leftAt: undefined };
+  return withUndo(removed, listId, { text: `Removed the place “${geo.label}”.`, geo: forgotten });
+}
 
 export function setResetOnReturn(state, { listId, resetsOnReturn }, now) {
   requirePro(state);

@@ -3,13 +3,15 @@ import { patch } from '../utils/immutable';
 import { toIso } from '../utils/wallClock';
 import { withinCapacity } from './capacity';
 import { withCursorAt } from './cursor';
-import { newItems } from './editing';
 import { requirePro } from './entitlement';
+import { newItems } from './itemEditing';
 import { Refusal } from './refusal';
-import { startingRule } from './resetKinds';
+import { describeRule, startingRule } from './resetKinds';
 import { changeList, findList } from './state';
-import { hasRoomForTab, MAX_TABS } from './tabs';
+import { hasRoomForTab, isLocked, MAX_TABS } from './tabs';
 import { charactersOf, LIMITS } from './text';
+
+const BLANK_NAME = 'New checklist';
 
 export const canCreate = (state) => state.isPro || state.checklists.length === 0;
 
@@ -27,13 +29,15 @@ function withNewList(state, { listId, titles, ...fields }, now) {
     createdAt: stamp,
     updatedAt: stamp,
   };
-  return withinCapacity(state, { ...state, checklists: [...state.checklists, list] });
+  const isUnread = state.unread.checklists || state.unread.entitlement;
+  const madeUnreadIds = isUnread ? [...state.madeUnreadIds, listId] : state.madeUnreadIds;
+  return withinCapacity(state, { ...state, checklists: [...state.checklists, list], madeUnreadIds });
 }
 
 /** A copy of a template, or a blank checklist where `templateId` is null. */
 export function createList(state, { listId, templateId }, now) {
   const template = templates.find(({ id }) => id === templateId);
-  const { name = 'New checklist', items = [] } = template ?? {};
+  const { name = BLANK_NAME, items = [] } = template ?? {};
   const resetRule = startingRule(template);
   const fields = { name, titles: items, sequential: false, resetRule, geo: null, templateId };
   return showList(withNewList(state, { listId, ...fields }, now), { listId });
@@ -58,9 +62,24 @@ export function deleteList(state, { listId }) {
   return { ...state, checklists: state.checklists.filter((list) => list.id !== listId) };
 }
 
-export function dropBlankLists(state) {
-  const checklists = state.checklists.filter((list) => list.items.length > 0);
+/** Whether a checklist has no items, but a name, rule or place that the user gave it. */
+export function isStarted({ items, name, resetRule, geo, waiting }) {
+  const hasOwnRule = describeRule(resetRule) !== describeRule(startingRule());
+  return items.length === 0 && Boolean(name !== BLANK_NAME || hasOwnRule || geo || waiting);
+}
+
+export function dropUntouchedLists(state) {
+  const checklists = state.checklists.filter((list) => list.items.length > 0 || isStarted(list));
   return checklists.length === state.checklists.length ? state : { ...state, checklists };
+}
+
+export const NO_EDITS = { edits: [], renaming: null, leftOver: null };
+
+/** The user has left the editor, and has agreed to lose whatever isn't saved. */
+export function closeEditor(state, { listId }) {
+  const closed = changeList({ ...state, ...NO_EDITS }, listId, (list) => patch(list, { waiting: undefined }));
+  const list = findList(closed, listId);
+  return list?.items.length === 0 && !isLocked(state, list) ? deleteList(closed, { listId }) : closed;
 }
 
 export function setActive(state, { listId, isActive }) {

@@ -19,16 +19,27 @@ const MERGES = {
       : stored,
 };
 
+// A checklist made on trust must not take the one free tab from the user's real one. With Pro it gets its tab back.
+function withRealListsFirst(state) {
+  const { unread, checklists, madeUnreadIds } = state;
+  if (!madeUnreadIds.length || unread.checklists || unread.entitlement) return state;
+  const isNew = (list) => madeUnreadIds.includes(list.id);
+  const hasRealTab = checklists.some((list) => list.isActive && !isNew(list));
+  const stepBack = (list) =>
+    hasRealTab && isNew(list) && list.isActive ? { ...list, isActive: false, wasActive: true } : list;
+  return { ...state, checklists: checklists.map(stepBack), madeUnreadIds: [] };
+}
+
 /** Takes in what was read from one key. */
-export function adopt(state, section, { value, isDamaged, unread }) {
+export function adopt(state, section, { value, losses, unread }) {
   const { [section]: wasUnread, ...stillUnread } = state.unread;
   if (unread) return { ...state, unread: { ...stillUnread, [section]: unread } };
-  return {
+  return withRealListsFirst({
     ...state,
     [section]: wasUnread ? MERGES[section](value, state[section]) : value,
     unread: stillUnread,
-    damaged: isDamaged ? [...new Set([...state.damaged, section])] : state.damaged,
-  };
+    losses: patch(state.losses, { [section]: losses }),
+  });
 }
 
-export const acknowledgeDamage = (state) => ({ ...state, damaged: [] });
+export const acknowledgeDamage = (state) => ({ ...state, losses: {} });

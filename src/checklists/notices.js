@@ -1,6 +1,6 @@
 // What banners and alerts say. A notice is `{ line, text }`, short and in full, or null with nothing to tell.
 // One with an `id` only informs, and can be dismissed for good.
-import { countOf } from '../utils/wording';
+import { countOf, listed } from '../utils/wording';
 import { hasPurchased, trialDaysLeft } from './entitlement';
 import { openItems } from './progress';
 import { shownList } from './tabs';
@@ -27,11 +27,33 @@ export function unreadNotice({ unread }) {
       };
 }
 
-export function damageNotice({ damaged }) {
+const LOSS_NAMES = {
+  allLists: () => 'all your checklists',
+  allButTitles: () => 'everything but names and titles',
+  lists: (count) => countOf(count, 'checklist'),
+  itemLists: (count) => `the items of ${countOf(count, 'checklist')}`,
+  items: (count) => countOf(count, 'item'),
+  names: (count) => countOf(count, 'checklist’s name'),
+  titles: (count) => countOf(count, 'item’s title'),
+  ticks: (count) => countOf(count, 'tick'),
+  rules: (count) => countOf(count, 'reset rule'),
+  places: (count) => countOf(count, 'place'),
+  rounds: (count) => countOf(count, 'last round'),
+  settings: () => 'your settings',
+  entitlement: () => 'the record of your trial or purchase',
+};
+
+export function damageNotice({ losses }) {
+  const damaged = Object.values(losses).filter(Boolean);
   if (!damaged.length) return null;
+  const counts = Object.assign({}, ...damaged);
+  const lost = Object.keys(LOSS_NAMES)
+    .filter((kind) => counts[kind])
+    .map((kind) => LOSS_NAMES[kind](counts[kind]));
+  const advice = counts.entitlement ? ' If you bought Pro, use Restore purchase in Settings.' : '';
   return {
-    line: `Some of your ${named(damaged)} were damaged`,
-    text: 'A copy of the damaged data is kept on this device.',
+    line: lost.length ? `Damaged data cost ${listed(lost)}` : 'Damaged data was repaired',
+    text: `Look over your checklists before you rely on them. The damaged data is kept on this device.${advice}`,
   };
 }
 

@@ -31,12 +31,12 @@ export function packRound(round, items) {
   };
 }
 
-/** The round, or null if it can't be read. */
-export function unpackRound({ titles, times }, items) {
+/** The round, or null if it can't be read. `titleAt(index)` is the title of a stored item. */
+export function unpackRound({ titles, times }, titleAt) {
   if (!Array.isArray(titles) || !Array.isArray(times) || titles.length !== times.length) return null;
   let at = 0;
   const round = titles.map((entry, index) => {
-    const [title, step] = [Number.isInteger(entry) ? items[entry]?.title : entry, times[index]];
+    const [title, step] = [Number.isInteger(entry) ? titleAt(entry) : entry, times[index]];
     if (typeof title !== 'string') return null;
     if (step === null || step === UNSURE) return { title, confirmed: step === UNSURE, confirmedAt: null };
     at += Number.isInteger(step) ? step : NaN;

@@ -3,7 +3,8 @@ import { startOfMinute } from '../utils/wallClock';
 import { goToItem, settleAdvance, withCursorAt } from './cursor';
 import { hasPro, newTrial } from './entitlement';
 import { settleFence, settleLeaving } from './fences';
-import { dropBlankLists } from './library';
+import { addWaitingItems } from './itemEditing';
+import { dropUntouchedLists, NO_EDITS } from './library';
 import { isComplete } from './progress';
 import { settleReset } from './resets';
 import { findList } from './state';
@@ -20,11 +21,16 @@ function settleFirstRun(state, now) {
   });
 }
 
+function afterLastEditing(state) {
+  const waits = state.checklists.some((list) => list.waiting);
+  return dropUntouchedLists(waits ? { ...state, checklists: state.checklists.map(addWaitingItems) } : state);
+}
+
 /** Brings every checklist up to `now`: due resets, the trial's end, and what follows for tabs and fences. */
 export function settle(before, now) {
   // An opening waits for the checklists, which may only be read on a later try.
   const isOpening = before.isOpening && !before.unread.checklists;
-  const state = settleFirstRun(isOpening ? dropBlankLists(before) : before, now);
+  const state = settleFirstRun(isOpening ? afterLastEditing(before) : before, now);
   const isPro = hasPro(state.entitlement, now);
 
   const reset = mapSame(state.checklists, (list) => settleReset(settleStamps(list, now), now, isOpening));
@@ -43,7 +49,12 @@ export function settle(before, now) {
 }
 
 /** A cold start: the app's first time in the foreground since it mounted. */
-export const openApp = (state) => ({ ...withCursorAt(state, null), isOpening: true, wasOpened: true });
+export const openApp = (state) => ({
+  ...withCursorAt(state, null),
+  ...NO_EDITS,
+  isOpening: true,
+  wasOpened: true,
+});
 
 /** A finished checklist is found on its summary on the return. */
 export function leaveApp(state) {

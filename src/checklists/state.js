@@ -9,7 +9,9 @@ export const INITIAL_STATE = {
 
   // Why a stored section hasn't been read: 'pending', 'failed' or 'newer'. Such a section is never written.
   unread: { checklists: 'pending', preferences: 'pending', entitlement: 'pending' },
-  damaged: [],
+  // What damage cost each section, until the user has seen it. And the checklists made while one was unread.
+  losses: {},
+  madeUnreadIds: [],
   isUnsaved: false,
 
   // Kept up by `settle`. `now` is true to the minute.
@@ -29,6 +31,11 @@ export const INITIAL_STATE = {
   bursts: {},
   movedOn: null,
   hint: null,
+
+  // The editor: what Undo can take back, the item under a rename as it was, and the lines that a paste refused.
+  edits: [],
+  renaming: null,
+  leftOver: null,
 
   // What the system allows, and the checklists whose in-app leaving alert is up.
   access: null,

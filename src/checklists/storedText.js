@@ -9,7 +9,7 @@ export const listText = perObject(({ lastRound, ...list }) =>
   JSON.stringify({ ...list, lastRound: lastRound && packRound(lastRound, list.items) }),
 );
 
-export function encode(section, value) {
+export function encode(section, value, losses) {
   const data = section === 'checklists' ? `[${value.map(listText).join(',')}]` : JSON.stringify(value);
-  return `{"version":${VERSION},"data":${data}}`;
+  return `{"version":${VERSION},"data":${data}${losses ? `,"losses":${JSON.stringify(losses)}` : ''}}`;
 }

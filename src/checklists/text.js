@@ -1,53 +1,50 @@
 import { Refusal } from './refusal';
 
-export const LIMITS = { name: 40, title: 80, items: 100, appName: 24 };
+/** `raw` is for text as it comes, before any tidying. */
+export const LIMITS = { name: 40, title: 80, items: 100, appName: 24, raw: 50_000 };
+
+export const TOO_MUCH_TEXT =
+  'That is too much text at once, so none of it was taken. The limit is 50,000 characters.';
 
 export const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
-const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f-\u0084\u0086-\u009f\u00ad\u200b\u2060\ufeff]/g;
-const ONLY_MARKS = /^[\s\u200c-\u200f\u202a-\u202e\u2066-\u2069\ufe0f]*$/;
-// A dash, star or number needs a space after it, or "-18° freezer" and "1.5 l water" would lose their start.
-const BULLETS =
-  /^(?:[•◦▪▫‣⁃∙·●○■□☐☑☒✓✔\uf0a7\uf0b7](?!\ufe0f) ?|(?:[-*+–—]|\(?\d{1,3}[.)]|\[[ xX]?\])(?: |$))+/;
-// What a reader sees as one character. Hermes has no Intl.Segmenter.
-const CHARACTER = /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d.)*/gu;
+// A terminal's colour codes, and characters that only get in the way.
+const INVISIBLE =
+  /\u001b\[[\d;]*m|[\u0000-\u0008\u000e-\u001f\u007f-\u0084\u0086-\u009f\u00ad\u200b\u2060\ufeff]/g;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{M}\u2800]/u;
+// What a reader sees as one character, up to a length that no real one reaches. Hermes has no Intl.Segmenter.
+const CHARACTER =
+  /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d.){0,10}/gu;
+
+// Normalising a heap of marks takes quadratic time, and a line this long is refused anyway.
+const PAST_ANY_TITLE = 4000;
 
 export const charactersOf = (text) => text.match(CHARACTER) ?? [];
 
-export function tidy(text) {
-  const line = text
-    .replace(INVISIBLE, '')
-    .replace(/[\s\u0085]+/g, ' ')
-    .trim()
-    .normalize('NFC');
-  return ONLY_MARKS.test(line) ? '' : line;
+export function withinRawLimit(text) {
+  if (text.length > LIMITS.raw) throw new Refusal(TOO_MUCH_TEXT);
+  return text;
 }
 
-function withinLimit(text, limit, subject) {
+/** The text on one line with single spaces, or '' if none of it can be seen. */
+export function tidy(text) {
+  const line = withinRawLimit(text)
+    .replace(INVISIBLE, '')
+    .replace(/[\s\u0085]+/g, ' ')
+    .trim();
+  if (!VISIBLE.test(line)) return '';
+  return line.length > PAST_ANY_TITLE ? line : line.normalize('NFC');
+}
+
+/** Why `text` is too long, or null if it isn't. */
+export function lengthProblem(text, limit, subject) {
   const length = text.length > limit ? charactersOf(text).length : text.length;
-  if (length > limit) throw new Refusal(`${subject} has ${length} characters. The limit is ${limit}.`);
-  return text;
+  return length > limit ? `${subject} has ${length} characters. The limit is ${limit}.` : null;
 }
 
 export function readName(text, limit) {
   const name = tidy(text);
-  if (!name) throw new Refusal('The name can’t be empty.');
-  return withinLimit(name, limit, 'The name');
-}
-
-/** One title for each line that holds text. `room` is how many items the checklist can still take. */
-export function readTitles(text, room) {
-  const lines = text.split(LINE_END);
-  const titles = [];
-  lines.forEach((line, index) => {
-    const title = tidy(line).replace(BULLETS, '');
-    if (!title) return;
-    const subject = lines.length > 1 ? `Line ${index + 1}` : 'This item';
-    if (titles.length >= room) {
-      throw new Refusal(`${subject} doesn’t fit. The limit is ${LIMITS.items} items in a checklist.`);
-    }
-    titles.push(withinLimit(title, LIMITS.title, subject));
-  });
-  if (!titles.length) throw new Refusal('An item needs some text, such as “Stove off”.');
-  return titles;
+  const problem = name ? lengthProblem(name, limit, 'The name') : 'The name can’t be empty.';
+  if (problem) throw new Refusal(problem);
+  return name;
 }

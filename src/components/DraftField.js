@@ -4,7 +4,7 @@ import { useSaveOnLeave } from '../hooks/useUnsavedText';
 import TextField from './TextField';
 
 /** Saves as it is typed. `onSave` returns a Refusal for text that it won't take, which then stays in the field. */
-export default function DraftField({ value, onSave, ...props }) {
+export default function DraftField({ value, onSave, onFinish, ...props }) {
   const [draft, setDraft] = useState(null);
   const original = useRef(value);
   const holdsRefusedText = Boolean(draft?.problem && draft.text.trim());
@@ -18,12 +18,17 @@ export default function DraftField({ value, onSave, ...props }) {
     setDraft(!refusal && LINE_END.test(text) ? null : { text, problem: refusal?.message });
   }
 
+  function finish() {
+    if (!holdsRefusedText) setDraft(null);
+    onFinish?.();
+  }
+
   return (
     <TextField
       value={draft?.text ?? value}
       problem={draft?.problem}
       onChangeText={change}
-      onBlur={() => holdsRefusedText || setDraft(null)}
+      onBlur={finish}
       {...props}
     />
   );

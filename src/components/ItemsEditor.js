@@ -1,7 +1,7 @@
 import { useCallback, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import uuid from 'react-native-uuid';
-import { deleteItem, moveItem, renameItem } from '../checklists/editing';
+import { deleteItem, finishRenaming, moveItem, renameItem } from '../checklists/itemEditing';
 import useRules from '../hooks/useRules';
 import { ScrollAreaContext } from '../hooks/useScrollArea';
 import { useItem, useList } from '../hooks/useStore';
@@ -22,6 +22,7 @@ function ItemFields({ listId, itemId, attempt }) {
         label="Item title"
         value={title}
         onSave={(text) => apply(renameItem, { listId, itemId, text, batchId: uuid.v4() })}
+        onFinish={() => apply(finishRenaming)}
         style={styles.title}
       />
       <IconButton

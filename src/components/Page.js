@@ -12,9 +12,9 @@ import Row from './Row';
 import SafePage from './SafePage';
 
 /** The frame of every screen but Home. `footer` stays above the keyboard. */
-export default function Page({ title, subtitle, action, footer, children }) {
+export default function Page({ title, subtitle, action, footer, askOnLeave, onLeave, children }) {
   const navigation = useNavigation();
-  const unsaved = useUnsavedText();
+  const unsaved = useUnsavedText({ askOnLeave, onLeave });
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafePage>
@@ -40,13 +40,13 @@ export default function Page({ title, subtitle, action, footer, children }) {
           {footer && <View style={styles.footer}>{footer}</View>}
         </UnsavedTextContext>
       </SafePage>
-      {unsaved.isAsking && (
+      {unsaved.question && (
         <Dialog
-          title="Leave without saving?"
-          message="Some of what you entered isn’t saved, and would be lost."
+          title={unsaved.question.title}
+          message={unsaved.question.message}
           closeLabel="Keep editing"
           onClose={unsaved.stay}
-          action={{ label: 'Leave', look: 'destructive', onPress: unsaved.leave }}
+          action={{ label: unsaved.question.label, look: 'destructive', onPress: unsaved.leave }}
         />
       )}
     </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
-import { useContext, useRef } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { LIMITS, TOO_MUCH_TEXT } from '../checklists/text';
 import { ScrollAreaContext } from '../hooks/useScrollArea';
 import { useColors, useStyles } from '../hooks/useTheme';
 import { TARGET } from '../utils/theme';
@@ -11,6 +12,7 @@ export default function TextField({
   problem,
   quiet,
   centered,
+  onChangeText,
   onFocus,
   onBlur,
   onSubmit,
@@ -20,6 +22,15 @@ export default function TextField({
   const [styles, colors] = [useStyles(sheet), useColors()];
   const area = useContext(ScrollAreaContext);
   const box = useRef(null);
+
+  const [isOverfilled, setOverfilled] = useState(false);
+  const shownProblem = isOverfilled ? TOO_MUCH_TEXT : problem;
+
+  // `maxLength` cuts a huge paste short before it is drawn, and the one character over gives it away.
+  function change(text) {
+    setOverfilled(text.length > LIMITS.raw);
+    if (text.length <= LIMITS.raw) onChangeText(text);
+  }
 
   // The web has no `submitBehavior`.
   function submitOnEnter(event) {
@@ -33,7 +44,9 @@ export default function TextField({
     <View ref={box} collapsable={false} style={[styles.box, style]}>
       <TextInput
         aria-label={label}
-        aria-invalid={Boolean(problem)}
+        aria-invalid={Boolean(shownProblem)}
+        maxLength={LIMITS.raw + 1}
+        onChangeText={change}
         placeholderTextColor={colors.muted}
         keyboardAppearance={colors.isDark ? 'dark' : 'light'}
         returnKeyType="done"
@@ -46,12 +59,18 @@ export default function TextField({
         }}
         onBlur={() => {
           area?.keepInView(null);
+          setOverfilled(false);
           onBlur?.();
         }}
-        style={[styles.input, quiet && styles.quiet, centered && styles.centered, problem && styles.invalid]}
+        style={[
+          styles.input,
+          quiet && styles.quiet,
+          centered && styles.centered,
+          shownProblem && styles.invalid,
+        ]}
         {...props}
       />
-      <Problem text={problem} />
+      <Problem text={shownProblem} />
     </View>
   );
 }

@@ -12,26 +12,38 @@ export function useSaveOnLeave(saveText) {
   }, [fields, saveText]);
 }
 
-/** For a screen. Holds its closing while a field has text that can't be saved. */
-export function useUnsavedText() {
+const UNSAVED_TEXT = {
+  title: 'Leave without saving?',
+  message: 'Some of what you entered isn’t saved, and would be lost.',
+  label: 'Leave',
+};
+
+/**
+ * For a screen. Holds its closing with a `question` while a field has text that can't be saved, or while
+ * `askOnLeave()` has one of its own. `onLeave` comes once it does close.
+ */
+export function useUnsavedText({ askOnLeave, onLeave }) {
   const navigation = useNavigation();
   const [fields] = useState(() => new Set());
-  const [heldAction, setHeldAction] = useState(null);
+  const [held, setHeld] = useState(null);
 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if ([...fields].filter((saveText) => !saveText()).length === 0) return;
+        const wouldLoseText = [...fields].map((saveText) => saveText()).includes(false);
+        const question = wouldLoseText ? UNSAVED_TEXT : askOnLeave?.();
+        if (!question) return onLeave?.();
         event.preventDefault();
-        setHeldAction(event.data.action);
+        setHeld({ question, action: event.data.action });
       }),
-    [navigation, fields],
+    [navigation, fields, askOnLeave, onLeave],
   );
 
   function leave() {
     fields.clear();
-    setHeldAction(null);
-    navigation.dispatch(heldAction);
+    setHeld(null);
+    onLeave?.();
+    navigation.dispatch(held.action);
   }
-  return { fields, isAsking: heldAction !== null, leave, stay: () => setHeldAction(null) };
+  return { fields, question: held?.question, leave, stay: () => setHeld(null) };
 }

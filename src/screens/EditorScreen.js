@@ -1,10 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { renameList, setSequential } from '../checklists/editing';
-import { dropBlankLists } from '../checklists/library';
+import { closeEditor, isStarted } from '../checklists/library';
 import { describeRule } from '../checklists/resetKinds';
+import { findList } from '../checklists/state';
 import { isLocked, MAX_TABS } from '../checklists/tabs';
 import Banner from '../components/Banner';
 import DraftField from '../components/DraftField';
+import UndoLine from '../components/editor/UndoLine';
 import ItemComposer from '../components/ItemComposer';
 import ItemsEditor from '../components/ItemsEditor';
 import LocationEntry from '../components/LocationEntry';
@@ -17,9 +19,20 @@ import ScrollArea from '../components/ScrollArea';
 import Section from '../components/Section';
 import Toggle from '../components/Toggle';
 import { useList } from '../hooks/useStore';
-import { apply } from '../services/store';
+import { apply, getState } from '../services/store';
 
 const IN_LIBRARY = `This checklist is in the library, not on Home, which has room for ${MAX_TABS}. Make it active there to use it.`;
+
+const DROP_QUESTION = {
+  title: 'Discard this checklist?',
+  message: 'It has no items, so its name, reset rule and place would go with it.',
+  label: 'Discard',
+};
+
+function askBeforeDropping(listId) {
+  const list = findList(getState(), listId);
+  return list && isStarted(list) ? DROP_QUESTION : null;
+}
 
 function NameSection({ listId }) {
   const name = useList(listId, (list) => list.name);
@@ -37,8 +50,11 @@ function NameSection({ listId }) {
 
 function OrderSection({ listId }) {
   const sequential = useList(listId, (list) => list.sequential);
+  const note = sequential
+    ? 'Items are confirmed one at a time, in the order above.'
+    : 'Items can be confirmed in any order.';
   return (
-    <Section title="Order" note="Items are confirmed one at a time, in the order above.">
+    <Section title="Order" note={note}>
       <Toggle
         label="Sequential mode"
         value={sequential}
@@ -56,7 +72,6 @@ export default function EditorScreen({ route, navigation }) {
     rule: describeRule(list.resetRule),
   }));
   const [startedBlank] = useState(useList(listId, (list) => list.items.length === 0));
-  useEffect(() => () => apply(dropBlankLists), []);
 
   if (!status) return <MissingChecklist />;
   if (status.isLocked) return <LockedChecklist listId={listId} />;
@@ -65,7 +80,14 @@ export default function EditorScreen({ route, navigation }) {
       title="Edit checklist"
       subtitle={status.rule}
       action={<PillButton inBar label="Done" onPress={navigation.goBack} />}
-      footer={<ItemComposer listId={listId} autoFocus={startedBlank} />}
+      footer={
+        <>
+          <UndoLine listId={listId} />
+          <ItemComposer listId={listId} autoFocus={startedBlank} />
+        </>
+      }
+      askOnLeave={() => askBeforeDropping(listId)}
+      onLeave={() => apply(closeEditor, { listId })}
     >
       <ScrollArea>
         <Banner text={!status.isActive && IN_LIBRARY} />

@@ -16,7 +16,7 @@ export function defineFenceTask() {
     const side = SIDES[data?.region?.state];
     if (!side) return;
     refreshZone();
-    await load({ mayRepair: false });
+    await load();
     const { unread } = getState();
     if (unread.checklists || unread.entitlement) return;
 

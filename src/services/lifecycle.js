@@ -27,7 +27,7 @@ export function runLifecycle(onOpened) {
       beat();
       if (!hasOpened) apply(openApp);
       hasOpened = true;
-      await load({ mayRepair: true });
+      await load();
       onOpened();
       syncFences();
     } else if (hasOpened) {

@@ -24,7 +24,13 @@ export function subscribe(listener) {
   return () => listeners.delete(listener);
 }
 
-const isUnwritten = (section) => !state.unread[section] && state[section] !== onDisk[section];
+const contentOf = (section) => ({ value: state[section], losses: state.losses[section] });
+
+function isUnwritten(section) {
+  const { value, losses } = contentOf(section);
+  if (state.unread[section] || value === null) return false;
+  return value !== onDisk[section]?.value || losses !== onDisk[section].losses;
+}
 
 function publish(next) {
   if (next === state) return;
@@ -61,9 +67,9 @@ export function save() {
     clearTimeout(retryTimer);
     const writes = await Promise.allSettled(
       SECTIONS.filter(isUnwritten).map(async (section) => {
-        const value = state[section];
-        await writeSection(section, value);
-        onDisk[section] = value;
+        const content = contentOf(section);
+        await writeSection(section, content);
+        onDisk[section] = content;
       }),
     );
     const isUnsaved = writes.some(({ status }) => status === 'rejected');
@@ -72,24 +78,23 @@ export function save() {
   });
 }
 
-function read(isWanted, options) {
+function read(isWanted) {
   return inTurn(async () => {
     const sections = SECTIONS.filter(isWanted);
-    const results = await Promise.all(sections.map((section) => readSection(section, options)));
+    const results = await Promise.all(sections.map(readSection));
     let next = state;
     sections.forEach((section, index) => {
       const result = results[index];
       next = adopt(next, section, result);
-      // What was repaired is written back, so that the damage is reported once.
-      onDisk[section] = result.isDamaged && result.value ? undefined : result.value;
+      // What was repaired is written back, so that the damage is counted once.
+      onDisk[section] = result.isDamaged ? undefined : result;
     });
     commit(settle(next, Date.now()));
   });
 }
 
-/** Reads the sections that haven't been read yet. Repairs need a user to tell, so the background makes none. */
-export const load = ({ mayRepair }) => read((section) => state.unread[section], { mayRepair });
+/** Reads the sections that haven't been read yet. */
+export const load = () => read((section) => state.unread[section]);
 
 /** Takes in what another browser tab wrote, rather than writing over it later. */
-export const reload = () =>
-  read((section) => !state.unread[section] && !isUnwritten(section), { mayRepair: false });
+export const reload = () => read((section) => !state.unread[section] && !isUnwritten(section));

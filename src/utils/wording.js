@@ -32,6 +32,9 @@ export const timeSinceToday = (at, now) => dayAndTime(at, now).replace('today ',
 
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+/** "a, b and c". */
+export const listed = (words) => [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+
 export const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 
 /** "25 min", "5 h" or "26 days". */

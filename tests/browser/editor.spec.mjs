@@ -34,30 +34,38 @@ test('a blank checklist left with no items is dropped', async ({ app }) => {
   expect(await app.stored('checklists')).toEqual([]);
 });
 
-test('a paste past a limit names the line, keeps the text, and is not lost without a question', async ({
+test('a paste adds what fits, and the line that is too long is not lost without a question', async ({
   app,
 }) => {
-  const pasted = `Fine\n${'x'.repeat(81)}`;
+  const long = 'x'.repeat(81);
   await edit(app);
-  await app.field('New item').fill(pasted);
-  await expect(app.text('Line 2 has 81 characters. The limit is 80.')).toBeVisible();
+  await app.field('New item').fill(`## Kitchen\n- Fine\n- ${long}`);
+  await expect(app.text('Added 1 item. Left out 1 heading.')).toBeVisible();
+  await expect(app.text('1 line is over the limit of 80 characters.')).toBeVisible();
   await app.press('Done');
   await app.press('Keep editing');
-  await expect(app.field('New item')).toHaveValue(pasted);
+  await expect(app.field('New item')).toHaveValue(long);
   await app.press('Done');
   await app.press('Leave');
-  await expect(app.count).toHaveText('0 / 4');
+  await expect(app.count).toHaveText('0 / 5');
   await expect(app.count).toBeVisible();
 });
 
-test('a title cleared letter by letter comes back whole, without its tick', async ({ app, page }) => {
+test('a title cleared letter by letter comes back whole, with its tick', async ({ app, page }) => {
   await edit(app, { size: 2, confirmed: 2 });
   await app.field('Item title').first().press('End');
   for (let count = 0; count < 6; count += 1) await page.keyboard.press('Backspace');
   await expect(app.text('An item needs some text')).toBeVisible();
   await app.press('Done');
-  await expect(app.row('Item 1')).not.toBeChecked();
-  await expect(app.count).toHaveText('1 / 2');
+  await expect(app.row('Item 1')).toBeChecked();
+});
+
+test('a paste of 5 MB is refused, and never drawn', async ({ app, page }) => {
+  await edit(app);
+  await app.field('New item').fill('Keys');
+  await page.keyboard.insertText('x'.repeat(5_000_000));
+  await expect(app.text('The limit is 50,000 characters')).toBeVisible();
+  await expect(app.field('New item')).toHaveValue('Keys');
 });
 
 test('items move by dragging, by buttons and by keys, and a double-tap deletes just one', async ({

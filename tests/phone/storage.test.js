@@ -1,6 +1,6 @@
-import { checklist, manyLists, ON_OPEN, stored, wrap } from '../support/data';
+import { checklist, fence, FREE, manyLists, metresNorth, ON_OPEN, stored, wrap } from '../support/data';
 import { device } from './support/device';
-import { launch, leaveAndReturn, NOW, onDisk, pass, setAppState } from './support/phone';
+import { kill, launch, leaveAndReturn, moveTo, NOW, onDisk, pass, setAppState } from './support/phone';
 import { count, press, row, sees, tap } from './support/user';
 
 const list = (fields) => checklist({ at: NOW, ...fields });
@@ -37,29 +37,98 @@ test('a failed write keeps the change, says so, and is tried again', async () =>
   expect([onDisk('checklists')[0].items[0].confirmed, sees(/aren’t saved yet/)]).toEqual([true, false]);
 });
 
-test('bad JSON is copied aside and told once, and the other keys stay whole', async () => {
+test('bad JSON is copied aside and told until dismissed, and the other keys stay whole', async () => {
   await launch({ ...stored([], { appName: 'Cabin' }), 'lcr:checklists': '{"version":1,"da' });
-  expect([sees('Create your first checklist'), sees(/damaged/), sees('Cabin')]).toEqual([true, true, true]);
   await launch();
-  expect([sees(/damaged/), device.disk['lcr:checklists:damaged']]).toEqual([false, '{"version":1,"da']);
+  expect([sees('Create your first checklist'), sees(/^Damaged/), sees('Cabin')]).toEqual([true, true, true]);
+  await press(/^Dismiss/);
+  await launch();
+  expect([sees(/^Damaged/), device.disk['lcr:checklists:damaged']]).toEqual([false, '{"version":1,"da']);
 });
 
-test('among damaged checklists the sound ones are kept', async () => {
-  const disk = stored([{ id: 'broken' }, list({ confirmed: 1 })]);
-  await launch(disk);
-  expect([count(), sees(/damaged/), device.disk['lcr:checklists:damaged']]).toEqual([
-    '1 / 4',
-    true,
-    disk['lcr:checklists'],
+test('the first damage and the latest are both kept', async () => {
+  for (const text of ['first', 'second', 'third']) await launch({ ...stored([]), 'lcr:checklists': text });
+  expect([device.disk['lcr:checklists:damaged'], device.disk['lcr:checklists:damaged-latest']]).toEqual([
+    'first',
+    'third',
   ]);
 });
 
-test('damage that can’t be copied aside is not written over', async () => {
+test('while damage can’t be copied aside, the readable lists show and the key is not written over', async () => {
+  const disk = stored([7, list({ confirmed: 1 })]);
   device.storage.failsWrite = (key) => key.endsWith(':damaged');
-  await launch({ ...stored([]), 'lcr:checklists': 'oops' });
-  await press('Start from template');
-  await press(/Road trip/);
-  expect(device.disk['lcr:checklists']).toBe('oops');
+  await launch(disk);
+  await tap(row('Item 2'));
+  await pass(100);
+  expect([count(), sees(/aren’t saved yet/), device.disk]).toEqual(['2 / 4', true, disk]);
+  device.storage.failsWrite = () => false;
+  await pass(2000);
+  expect([device.disk['lcr:checklists:damaged'], onDisk('checklists').length]).toEqual([
+    disk['lcr:checklists'],
+    1,
+  ]);
+});
+
+test('the background task alerts once for a list beside a damaged one, and the next opening tells of the damage', async () => {
+  await launch(stored([list({ geo: fence() })]));
+  await kill();
+  device.disk['lcr:checklists'] = wrap([...onDisk('checklists'), 7]);
+  await moveTo(metresNorth(500));
+  await launch();
+  expect([device.notifications.posted.length, sees('Damaged data cost 1 checklist')]).toEqual([1, true]);
+});
+
+test.each([
+  ['any key', () => true],
+  ['the purchase', (key) => key === 'lcr:entitlement'],
+])(
+  'after a failed read of %s recovers, a free user’s real list is still the active one',
+  async (_, fails) => {
+    device.storage.failsRead = fails;
+    await launch(stored([list({ at: NOW - 60_000 })], { entitlement: FREE, view: 'button' }));
+    for (const name of ['Library', 'New checklist', /Road trip/, 'Done', 'Back']) await press(name);
+    await press('List', 'tab');
+    await tap(row('Tyres inflated'));
+    device.storage.failsRead = () => false;
+    await leaveAndReturn();
+    expect(onDisk('checklists').map(({ name, isActive }) => [name, isActive])).toEqual([
+      ['Lockup', true],
+      ['Road trip', false],
+    ]);
+  },
+);
+
+test('a purchase made while the trial’s record couldn’t be read is not lost when it can', async () => {
+  device.storage.failsRead = (key) => key === 'lcr:entitlement';
+  await launch(stored([list()], { entitlement: FREE }));
+  for (const name of ['Settings', 'Get Pro', 'Buy Pro']) await press(name);
+  device.storage.failsRead = () => false;
+  await leaveAndReturn();
+  expect(onDisk('entitlement')).toMatchObject({ proPurchased: true, trialStartedAt: FREE.trialStartedAt });
+});
+
+test('a tick made while an earlier write is under way is written too', async () => {
+  await launch(stored([list()]));
+  device.storage.delayMs = 500;
+  await tap(row('Item 1'));
+  await pass(100);
+  await tap(row('Item 2'));
+  await pass(3000);
+  await launch();
+  await pass(1000);
+  expect(count()).toBe('2 / 4');
+});
+
+test('a slow write never lands on top of a later one, which would lose the later tick', async () => {
+  await launch(stored([list()]));
+  device.storage.delayMs = 500;
+  await tap(row('Item 1'));
+  await pass(100);
+  device.storage.delayMs = 0;
+  await tap(row('Item 2'));
+  await pass(3000);
+  await launch();
+  expect(count()).toBe('2 / 4');
 });
 
 test('a failed read writes nothing, and a later one keeps both the stored lists and the new', async () => {
@@ -97,5 +166,5 @@ test('a key from a newer version is left alone', async () => {
 
 test('a damaged entitlement leaves the checklists on show', async () => {
   await launch({ ...stored([list({ confirmed: 3 })]), 'lcr:entitlement': wrap({ proPurchased: 'yes' }) });
-  expect([count(), sees(/damaged/)]).toEqual(['3 / 4', true]);
+  expect([count(), sees(/^Damaged/)]).toEqual(['3 / 4', true]);
 });

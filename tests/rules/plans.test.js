@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { addItems, renameList, setResetRule, setSequential } from '../../src/checklists/editing';
+import { renameList, setResetRule, setSequential } from '../../src/checklists/editing';
+import { addItems } from '../../src/checklists/itemEditing';
 import { trialDaysLeft, unlockPro } from '../../src/checklists/entitlement';
 import { noteAccess, saveFence } from '../../src/checklists/fences';
 import { createList, deleteList, duplicateList, setActive } from '../../src/checklists/library';

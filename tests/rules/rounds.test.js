@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { clearedRound, lastRoundLine } from '../../src/checklists/answers';
-import { deleteItem, moveItem, renameItem } from '../../src/checklists/editing';
+import { deleteItem, moveItem, renameItem } from '../../src/checklists/itemEditing';
 import { crossFence, noteAccess, setResetOnReturn } from '../../src/checklists/fences';
 import { lastResetText } from '../../src/checklists/resets';
 import { listText } from '../../src/checklists/storedText';

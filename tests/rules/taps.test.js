@@ -7,7 +7,8 @@ import {
   stepCursor,
   switchView,
 } from '../../src/checklists/cursor';
-import { addItems, deleteItem, moveItem, renameItem, setSequential } from '../../src/checklists/editing';
+import { setSequential } from '../../src/checklists/editing';
+import { addItems, deleteItem, finishRenaming, moveItem, renameItem } from '../../src/checklists/itemEditing';
 import { isComplete, ringFraction } from '../../src/checklists/progress';
 import { tapItem } from '../../src/checklists/taps';
 import { confirmItem, resetList } from '../../src/checklists/ticks';
@@ -235,7 +236,11 @@ test('after any run of taps, swipes, edits and restarts, every tick traces to a 
           advance: () => app.wait(gap),
           view: () => app.do(switchView, { mode: pick % 2 ? 'list' : 'button' }),
           add: () => app.do(addItems, { text, batchId: `batch${step}` }),
-          rename: () => app.do(renameItem, { itemId, text }) || text === title || taps.delete(itemId),
+          rename: () =>
+            app.do(renameItem, { itemId, text }) ||
+            app.do(finishRenaming) ||
+            text === title ||
+            taps.delete(itemId),
           delete: () => app.do(deleteItem, { itemId }),
           move: () => app.do(moveItem, { itemId, to: gap % 5 }),
           order: () => app.do(setSequential, { sequential: pick % 2 === 0 }),

@@ -34,7 +34,8 @@ function startProcess() {
     tapListeners: new Set(),
   };
   device.process = process;
-  const { AppState, Linking } = require('react-native');
+  const { AppState, Linking, ScrollView } = require('react-native');
+  ScrollView.prototype.getNativeScrollRef = () => ({ measureInWindow() {} });
   Linking.getInitialURL = async () => null;
   Linking.addEventListener = () => ({ remove() {} });
   Object.defineProperty(AppState, 'currentState', { get: () => device.appState });

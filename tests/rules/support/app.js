@@ -30,10 +30,13 @@ function opened(texts, now) {
 }
 
 /** The rules with a clock and no screen, applied as the store applies them. */
-export function appWith(checklists, options, now = NOON) {
+export const appWith = (checklists, options, now) => appOn(stored(checklists, options), now);
+
+/** The same, from the text of each key. */
+export function appOn(texts, now = NOON) {
   return {
     now,
-    state: opened(stored(checklists, options), now),
+    state: opened(texts, now),
     get list() {
       return this.state.checklists[0];
     },
