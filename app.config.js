@@ -40,6 +40,7 @@ module.exports = {
   extra: { hasAndroidMapsKey: Boolean(MAPS_KEY) },
   plugins: [
     './plugins/withLocalAlertsOnly',
+    './plugins/withSteadyActivity',
     [
       'expo-location',
       {

@@ -1,12 +1,27 @@
 import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
+import { listsToAlert } from './checklists/alerts';
 import CrashGuard from './components/CrashGuard';
-import LeaveAlert from './components/LeaveAlert';
+import LeaveAlert from './components/location/LeaveAlert';
 import TapShield from './components/TapShield';
+import { CoveredContext } from './hooks/useIsCovered';
+import { useStore } from './hooks/useStore';
 import { ThemeContext, useChosenPalette } from './hooks/useTheme';
-import Navigator from './Navigator';
+import Navigator, { openList } from './Navigator';
 import { runLifecycle } from './services/lifecycle';
 import { allFingersProps } from './services/touches';
+
+function BehindAnyAlert({ children }) {
+  const isAlerting = useStore((state) => listsToAlert(state).length > 0);
+  return (
+    <>
+      <View collapsable={false} aria-hidden={isAlerting} inert={isAlerting} style={styles.app}>
+        <CoveredContext value={isAlerting}>{children}</CoveredContext>
+      </View>
+      {isAlerting && <LeaveAlert onShow={openList} />}
+    </>
+  );
+}
 
 export default function App() {
   const colors = useChosenPalette();
@@ -21,10 +36,9 @@ export default function App() {
         {isOpen && (
           <CrashGuard>
             {(hasCrashed) => (
-              <>
+              <BehindAnyAlert>
                 <Navigator startsAtHome={hasCrashed} />
-                <LeaveAlert />
-              </>
+              </BehindAnyAlert>
             )}
           </CrashGuard>
         )}

@@ -35,7 +35,7 @@ const AT_HOME = { routes: [{ name: 'Home' }] };
 const Stack = createStackNavigator();
 const navigation = createNavigationContainerRef();
 
-function openList(listId) {
+export function openList(listId) {
   apply(showList, { listId });
   navigation.dispatch(StackActions.popTo('Home'));
 }

@@ -25,8 +25,10 @@ export function requirePro(state) {
 
 export function unlockPro(state, { token }, now) {
   const entitlement = { ...(state.entitlement ?? newTrial(now)), proPurchased: true, purchaseToken: token };
-  return { ...state, entitlement };
+  return { ...state, entitlement, hasJustUnlocked: true };
 }
+
+export const acknowledgeUnlock = (state) => ({ ...state, hasJustUnlocked: false });
 
 export const acknowledgeTrialEnd = (state) => ({
   ...state,

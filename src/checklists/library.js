@@ -2,9 +2,10 @@ import templates from '../assets/templates.json';
 import { patch } from '../utils/immutable';
 import { toIso } from '../utils/wallClock';
 import { withinCapacity } from './capacity';
-import { withCursorAt } from './cursor';
+import { goToItem } from './cursor';
 import { requirePro } from './entitlement';
 import { newItems } from './itemEditing';
+import { untick } from './progress';
 import { Refusal } from './refusal';
 import { describeRule, startingRule } from './resetKinds';
 import { changeList, findList } from './state';
@@ -15,13 +16,13 @@ const BLANK_NAME = 'New checklist';
 
 export const canCreate = (state) => state.isPro || state.checklists.length === 0;
 
-function withNewList(state, { listId, titles, ...fields }, now) {
+function withNewList(state, listId, fields, now) {
   if (!canCreate(state)) requirePro(state);
   const stamp = toIso(now);
   const list = {
     id: listId,
     ...fields,
-    items: newItems(titles, listId),
+    geo: null,
     isActive: hasRoomForTab(state),
     order: (state.checklists.at(-1)?.order ?? -1) + 1,
     lastResetAt: stamp,
@@ -39,23 +40,31 @@ export function createList(state, { listId, templateId }, now) {
   const template = templates.find(({ id }) => id === templateId);
   const { name = BLANK_NAME, items = [] } = template ?? {};
   const resetRule = startingRule(template);
-  const fields = { name, titles: items, sequential: false, resetRule, geo: null, templateId };
-  return showList(withNewList(state, { listId, ...fields }, now), { listId });
+  const fields = { name, items: newItems(items, listId), sequential: false, resetRule, templateId };
+  return showList(withNewList(state, listId, fields, now), { listId });
 }
 
+function nameOfCopy(state, original) {
+  const letters = charactersOf(original.replace(/ copy(?: \d+)?$/, ''));
+  const taken = new Set(state.checklists.map((list) => list.name));
+  for (let number = 1; ; number += 1) {
+    const suffix = number === 1 ? ' copy' : ` copy ${number}`;
+    const name =
+      letters
+        .slice(0, LIMITS.name - suffix.length)
+        .join('')
+        .trimEnd() + suffix;
+    if (!taken.has(name)) return name;
+  }
+}
+
+/** A copy has none of the original's history, nor its place, where it would alert for items done on the original. */
 export function duplicateList(state, { sourceId, listId }, now) {
   const source = findList(state, sourceId);
   if (!source) return state;
-  const { sequential, resetRule, geo, templateId } = source;
-  const suffix = ' copy';
-  const name =
-    charactersOf(source.name)
-      .slice(0, LIMITS.name - suffix.length)
-      .join('')
-      .trimEnd() + suffix;
-  const titles = source.items.map((item) => item.title);
-  const fence = geo && { ...geo, lastInsideAt: null };
-  return withNewList(state, { listId, name, titles, sequential, resetRule, geo: fence, templateId }, now);
+  const { id, lastRound, lastTickId, resetDueAt, ruleChangedAt, wasActive, waiting, ...fields } = source;
+  const items = source.items.map((item, index) => ({ ...untick(item), id: `${listId}.${index}` }));
+  return withNewList(state, listId, { ...fields, name: nameOfCopy(state, source.name), items }, now);
 }
 
 export function deleteList(state, { listId }) {
@@ -95,5 +104,7 @@ export function setActive(state, { listId, isActive }) {
 }
 
 export function showList(state, { listId }) {
-  return findList(state, listId)?.isActive ? patch(withCursorAt(state, null), { pickedId: listId }) : state;
+  return findList(state, listId)?.isActive
+    ? patch(goToItem(state, { itemId: null }), { pickedId: listId })
+    : state;
 }

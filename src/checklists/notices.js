@@ -1,8 +1,7 @@
-// What banners and alerts say. A notice is `{ line, text }`, short and in full, or null with nothing to tell.
+// What banners say. A notice is `{ line, text }`, short and in full, or null with nothing to tell.
 // One with an `id` only informs, and can be dismissed for good.
 import { countOf, listed } from '../utils/wording';
 import { hasPurchased, trialDaysLeft } from './entitlement';
-import { openItems } from './progress';
 import { shownList } from './tabs';
 
 const SECTION_NAMES = {
@@ -90,7 +89,7 @@ export function trialEndedNotice(state) {
 const LOCATION_NOTICES = {
   denied: {
     line: 'Location access is off',
-    text: 'Location access is off, so leaving alerts are off. Allow location in system settings to turn them on.',
+    text: 'Location access is off, so leaving alerts are off. Allow location for this app to turn them on.',
   },
   approximate: {
     line: 'Precise location is off',
@@ -100,6 +99,10 @@ const LOCATION_NOTICES = {
     id: 'whileUsing',
     line: 'Alerts work only while the app is open.',
     text: 'Alerts work only while the app is open. With the app closed they need a phone that allows location always.',
+  },
+  vague: {
+    line: 'Precise location may be off',
+    text: 'Your last position was only known to a kilometre or more. Leaving alerts can’t come without Precise Location: check it in system settings. A poor signal looks the same, so they stay on.',
   },
   servicesOff: {
     line: 'Location services are off',
@@ -114,6 +117,7 @@ const LOCATION_NOTICES = {
 export function locationNotice({ access }) {
   if (!access) return null;
   if (!access.servicesOn) return LOCATION_NOTICES.servicesOff;
+  if (access.isVague) return LOCATION_NOTICES.vague;
   return LOCATION_NOTICES[access.wasRefused ? 'refused' : access.location] ?? null;
 }
 
@@ -124,14 +128,16 @@ const NO_NOTIFICATIONS = {
 
 export const notificationNotice = ({ access }) => (access?.canNotify === false ? NO_NOTIFICATIONS : null);
 
+const UNLOCKED = {
+  line: 'Pro is unlocked. Thank you.',
+  text: 'Every feature is yours for good. On a new phone, use Restore purchase in Settings.',
+};
+
+export const unlockedNotice = ({ hasJustUnlocked }) => (hasJustUnlocked ? UNLOCKED : null);
+
 export const isDismissed = ({ preferences }, notice) => Boolean(preferences.dismissed?.includes(notice.id));
 
 export function dismissNotice(state, { id }) {
   const dismissed = [...(state.preferences.dismissed ?? []), id];
   return { ...state, preferences: { ...state.preferences, dismissed } };
-}
-
-export function leavingMessage(list) {
-  const titles = openItems(list).map((item) => item.title);
-  return { title: `${list.name}: ${countOf(titles.length, 'item')} still open`, body: titles.join(' · ') };
 }

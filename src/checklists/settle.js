@@ -1,8 +1,8 @@
 import { mapSame, patch } from '../utils/immutable';
 import { startOfMinute } from '../utils/wallClock';
+import { settleFence } from './crossings';
 import { goToItem, settleAdvance, withCursorAt } from './cursor';
 import { hasPro, newTrial } from './entitlement';
-import { settleFence, settleLeaving } from './fences';
 import { addWaitingItems } from './itemEditing';
 import { dropUntouchedLists, NO_EDITS } from './library';
 import { isComplete } from './progress';
@@ -35,7 +35,7 @@ export function settle(before, now) {
 
   const reset = mapSame(state.checklists, (list) => settleReset(settleStamps(list, now), now, isOpening));
   const tabbed = state.entitlement ? settleTabs(reset, isPro) : reset;
-  const checklists = mapSame(tabbed, (list) => settleFence(list, isPro));
+  const checklists = mapSame(tabbed, (list) => settleFence(list, isPro, state.followedIds.includes(list.id)));
   const settled = patch(state, {
     checklists,
     isPro,
@@ -45,7 +45,7 @@ export function settle(before, now) {
 
   const shown = checklists !== state.checklists && shownList(settled);
   const wasReset = shown && shown.lastResetAt !== findList(state, shown.id).lastResetAt;
-  return settleLeaving(wasReset ? goToItem(settled, { itemId: null }) : settleAdvance(settled, now));
+  return wasReset ? goToItem(settled, { itemId: null }) : settleAdvance(settled, now);
 }
 
 /** A cold start: the app's first time in the foreground since it mounted. */
@@ -56,8 +56,9 @@ export const openApp = (state) => ({
   wasOpened: true,
 });
 
-/** A finished checklist is found on its summary on the return. */
-export function leaveApp(state) {
+/** The device can now move unseen. A finished checklist is found on its summary on the return. */
+export function leaveApp(before) {
+  const state = { ...before, followedIds: [], hasJustUnlocked: false };
   const list = shownList(state);
   return list && isComplete(list) ? withCursorAt(state, null) : state;
 }

@@ -37,9 +37,11 @@ export const INITIAL_STATE = {
   renaming: null,
   leftOver: null,
 
-  // What the system allows, and the checklists whose in-app leaving alert is up.
+  // What the system allows, and the fences that have reported "inside" since the app came on screen.
   access: null,
-  leavingIds: [],
+  followedIds: [],
+
+  hasJustUnlocked: false,
 };
 
 export const findList = (state, listId) => state.checklists.find((list) => list.id === listId);

@@ -48,6 +48,7 @@ const repairFence = repairer({
   lastInsideAt: [orNull(isStamp), null],
   exited: [optional(isFlag), true],
   leftAt: [optional(isStamp), undefined],
+  alert: [optional(shape({ itemIds: Array.isArray, isNotified: isFlag })), undefined],
   resetsOnReturn: [optional(isFlag), undefined],
 });
 

@@ -15,7 +15,6 @@ export default function AlertSettings({ settings: { radiusM, alertStyle, volume 
           valueText={`${radiusM} metres`}
           value={radiusM}
           {...RADIUS}
-          step={50}
           onChange={(value) => onChange({ radiusM: value })}
         />
       </Section>

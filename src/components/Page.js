@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useAppBanners } from '../hooks/useBanners';
+import useIsKeyboardOpen from '../hooks/useIsKeyboardOpen';
 import { UnsavedTextContext, useUnsavedText } from '../hooks/useUnsavedText';
 import { column } from '../utils/theme';
 import AppText from './AppText';
@@ -15,8 +16,10 @@ import SafePage from './SafePage';
 export default function Page({ title, subtitle, action, footer, askOnLeave, onLeave, children }) {
   const navigation = useNavigation();
   const unsaved = useUnsavedText({ askOnLeave, onLeave });
+  // On Android the view would stay short by the system bars once the keyboard has closed.
+  const avoidsKeyboard = useIsKeyboardOpen() || Platform.OS !== 'android';
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView testID="page" enabled={avoidsKeyboard} behavior="padding" style={styles.fill}>
       <SafePage>
         <HeaderBand>
           <Row style={styles.heading}>

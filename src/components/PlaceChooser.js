@@ -1,35 +1,26 @@
-import { coordinatesText, readCoordinates } from '../checklists/geography';
+import { coordinatesText } from '../checklists/geography';
 import useOffline from '../hooks/useOffline';
 import AppText from './AppText';
 import Banner from './Banner';
 import Caption from './Caption';
-import DraftField from './DraftField';
 import PillButton from './PillButton';
 import PlaceMap, { hasMap } from './PlaceMap';
 import PlaceSearchField from './PlaceSearchField';
 import Problem from './Problem';
 import Section from './Section';
+import TextField from './TextField';
 
 const NO_MAP = 'There is no map in this build. Use your current position, or type the coordinates.';
 const FIX_PROBLEMS = {
   failed:
     'Your position isn’t available. Check that location is on and allowed, or choose the place another way.',
   vague:
-    'Your position is only approximate. Leaving alerts need precise location: turn it on in system settings.',
+    'Your position is only approximate. Leaving alerts need precise location: allow it for this app, or choose the place another way.',
 };
 
 export default function PlaceChooser({ draft }) {
-  const { place, settings, locating, choosePlace, locate } = draft;
+  const { place, typed, problem, settings, locating, choosePlace, typePlace, locate } = draft;
   const isOffline = useOffline();
-
-  function typePlace(text) {
-    try {
-      choosePlace(text && readCoordinates(text));
-      return null;
-    } catch (refusal) {
-      return refusal;
-    }
-  }
 
   return (
     <Section title="Place" note={hasMap ? 'Tap the map or drag the pin to move it.' : NO_MAP}>
@@ -45,12 +36,14 @@ export default function PlaceChooser({ draft }) {
       ) : (
         <>
           <Caption text="Coordinates" />
-          <DraftField
+          <TextField
             label="Coordinates"
             placeholder="Latitude, longitude"
             keyboardType="numbers-and-punctuation"
-            value={place ? coordinatesText(place) : ''}
-            onSave={typePlace}
+            autoCorrect={false}
+            value={typed ?? (place ? coordinatesText(place) : '')}
+            problem={problem}
+            onChangeText={typePlace}
           />
         </>
       )}

@@ -37,6 +37,7 @@ export default function PlaceMap({ place, radiusM, onPlace }) {
         toolbarEnabled={false}
         onMapReady={frame}
         onPress={drop}
+        onPoiClick={drop}
       >
         <Marker testID="place-pin" draggable coordinate={center} opacity={place ? 1 : 0} onDragEnd={drop} />
         <Circle

@@ -1,15 +1,21 @@
 import { useState } from 'react';
 import { coordinatesText } from '../checklists/geography';
 import usePlaceSearch from '../hooks/usePlaceSearch';
+import { PlaceSearch } from '../services/places';
 import AppText from './AppText';
 import TextField from './TextField';
 import Touchable from './Touchable';
 
+function noteOn(answer, isOffline) {
+  if (!PlaceSearch.exists && !isOffline) return 'Search isn’t available in a browser.';
+  if (isOffline || answer?.isAvailable === false) return 'Search unavailable offline';
+  return answer?.places.length === 0 ? 'No place found. Try a fuller address.' : null;
+}
+
 export default function PlaceSearchField({ isOffline, onPlace }) {
   const [text, setText] = useState('');
   const answer = usePlaceSearch(text, isOffline);
-  const isUnavailable = isOffline || answer?.isAvailable === false;
-  const hasNoMatch = !isUnavailable && answer?.places.length === 0;
+  const note = noteOn(answer, isOffline);
 
   function pick(place) {
     setText('');
@@ -26,9 +32,9 @@ export default function PlaceSearchField({ isOffline, onPlace }) {
         value={text}
         onChangeText={setText}
       />
-      {(isUnavailable || hasNoMatch) && (
+      {note && (
         <AppText aria-live="polite" size={14} tone="muted">
-          {isUnavailable ? 'Search unavailable offline' : 'No place found. Try a fuller address.'}
+          {note}
         </AppText>
       )}
       {answer?.places.map((place, index) => (

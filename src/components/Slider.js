@@ -27,7 +27,8 @@ export default function Slider({ label, valueText, value, min, max, step, onChan
       <View
         accessible
         tabIndex={0}
-        role="slider"
+        // Not `role`: VoiceOver adjusts only what is "adjustable", which the web takes for a slider.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={min}
         aria-valuemax={max}

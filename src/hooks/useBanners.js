@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { acknowledgeTrialEnd } from '../checklists/entitlement';
+import { acknowledgeTrialEnd, acknowledgeUnlock } from '../checklists/entitlement';
 import { acknowledgeDamage } from '../checklists/loading';
 import {
   damageNotice,
@@ -9,6 +9,7 @@ import {
   notificationNotice,
   trialEndedNotice,
   trialEndingNotice,
+  unlockedNotice,
   unreadNotice,
   unsavedNotice,
 } from '../checklists/notices';
@@ -35,6 +36,7 @@ export function useAppBanners() {
     useBanner(unsavedNotice),
     useBanner(unreadNotice),
     useBanner(damageNotice, { dismissal: acknowledgeDamage }),
+    useBanner(unlockedNotice, { dismissal: acknowledgeUnlock }),
   ].filter(Boolean);
 }
 

@@ -1,16 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { noteAccess, removeFence, saveFence } from '../checklists/fences';
+import { noteAccess, removeFence, saveFence, widerRadius } from '../checklists/fences';
 import { locationNotice } from '../checklists/notices';
 import { askForAccess } from '../services/access';
 import { apply } from '../services/store';
 import useRules from './useRules';
 import { useList } from './useStore';
 
+const WHY_BACKGROUND = {
+  title: 'Alerts with the app closed',
+  message:
+    'To warn you with the app closed, your phone has to allow location all the time. It never leaves this device.',
+  closeLabel: 'Not now',
+  label: 'Continue',
+};
+
+const offerOfRadius = (accuracy, radiusM) => ({
+  title: 'The radius is too small',
+  message: `Your position is only known to within ${Math.round(accuracy)} m, so the alert might never come. Use a wider radius, or place the pin again.`,
+  label: `Save with ${radiusM} m`,
+});
+
+/** `ask(words)` resolves to whether the user agreed, and `question` is the props of its Dialog meanwhile. */
+function useQuestion() {
+  const [question, setQuestion] = useState(null);
+  const ask = ({ label, ...words }) =>
+    new Promise((resolve) => {
+      const answer = (isAgreed) => () => {
+        setQuestion(null);
+        resolve(isAgreed);
+      };
+      setQuestion({ ...words, onClose: answer(false), action: { label, onPress: answer(true) } });
+    });
+  return { ask, question };
+}
+
 /** Saves or removes a fence, then closes the screen, unless there is a `shortfall` to explain first. */
 export default function useFenceSaving(listId) {
   const navigation = useNavigation();
   const { attempt, tell, dialog } = useRules();
+  const { ask, question } = useQuestion();
   const [isSaved, setSaved] = useState(false);
   const obstacle = useList(listId, ({ geo }, state) =>
     geo?.armed && state.access?.servicesOn ? null : locationNotice(state)?.text,
@@ -28,12 +57,18 @@ export default function useFenceSaving(listId) {
     if (isSaved && !obstacle) close();
   });
 
-  async function save({ place, settings }) {
-    if (!place) return tell('Choose a place first: search for it, or use your current position.');
-    apply(noteAccess, await askForAccess());
-    setSaved(attempt(saveFence, { listId, ...place, ...settings }));
+  async function save(draft) {
+    const { place, settings, problem } = draft;
+    if (!place) return tell(problem ?? 'Choose a place first.');
+    draft.keepPin();
+    const wider = widerRadius(draft, settings.radiusM);
+    if (wider && !(await ask(offerOfRadius(draft.accuracy, wider)))) return;
+    const radiusM = wider ?? settings.radiusM;
+    draft.change({ radiusM });
+    apply(noteAccess, await askForAccess(() => ask(WHY_BACKGROUND)));
+    setSaved(attempt(saveFence, { listId, ...place, ...settings, radiusM }));
   }
 
   const remove = () => attempt(removeFence, { listId }) && close();
-  return { save, remove, close, isFinished, shortfall: isSaved && obstacle, dialog };
+  return { save, remove, close, isFinished, shortfall: isSaved && obstacle, question, dialog };
 }

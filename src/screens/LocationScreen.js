@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { locationNotice, notificationNotice } from '../checklists/notices';
-import AlertCard from '../components/AlertCard';
 import AlertSettings from '../components/AlertSettings';
 import Banner from '../components/Banner';
 import Dialog from '../components/Dialog';
+import AlertSound from '../components/location/AlertSound';
 import MessageDialog from '../components/MessageDialog';
 import MissingChecklist from '../components/MissingChecklist';
 import Page from '../components/Page';
@@ -18,10 +18,6 @@ import { useSaveOnLeave } from '../hooks/useUnsavedText';
 import { askToNotify, canNotify } from '../services/notifications';
 import { systemSettingsLink } from '../services/systemSettings';
 
-const TEST_MESSAGES = [
-  { title: 'This is how your alert sounds', body: 'A real one names the items still open.' },
-];
-
 function AskBeforeLeaving({ isSafe }) {
   useSaveOnLeave(isSafe);
   return null;
@@ -30,7 +26,7 @@ function AskBeforeLeaving({ isSafe }) {
 function Picker({ listId, saved }) {
   const draft = useFenceDraft(saved);
   const notices = useStore((state) => (saved ? [locationNotice(state), notificationNotice(state)] : []));
-  const { save, remove, close, isFinished, shortfall, dialog } = useFenceSaving(listId);
+  const { save, remove, close, isFinished, shortfall, question, dialog } = useFenceSaving(listId);
   const [test, setTest] = useState(null);
 
   async function startTest() {
@@ -53,6 +49,7 @@ function Picker({ listId, saved }) {
         </ScrollArea>
       </Page>
       <MessageDialog {...dialog} />
+      {question && <Dialog {...question} />}
       {shortfall && (
         <Dialog
           title="Saved, but the alert is off"
@@ -63,13 +60,15 @@ function Picker({ listId, saved }) {
         />
       )}
       {test && (
-        <AlertCard
+        <Dialog
           title="Test alert"
-          messages={TEST_MESSAGES}
-          {...draft.settings}
-          warning={test.warning}
-          onStop={() => setTest(null)}
-        />
+          message="This is how your alert sounds. A real one names the items still open."
+          closeLabel="Stop"
+          onClose={() => setTest(null)}
+        >
+          <Banner text={test.warning} />
+          <AlertSound {...draft.settings} />
+        </Dialog>
       )}
     </>
   );

@@ -15,7 +15,7 @@ async function answer(findToken) {
   await new Promise((resolve) => setTimeout(resolve, outcome === 'slow' ? SLOW_DELAY_MS : DELAY_MS));
   if (['cancelled', 'offline', 'failed'].includes(outcome)) return { ok: false, reason: outcome };
   const token = await findToken(await AsyncStorage.getItem(PURCHASE_KEY));
-  return token ? { ok: true, token } : { ok: false, reason: 'failed' };
+  return token ? { ok: true, token } : { ok: false, reason: 'failed', hasNoPurchase: true };
 }
 
 export const Billing = {

@@ -5,7 +5,7 @@ import { sideOf } from '../checklists/geography';
 import { createQueue } from '../utils/async';
 import { readAccess } from './access';
 import { registerRegions, watchPosition } from './geofencing';
-import { reportSide } from './leaving';
+import { expectCatchUp, reportSide, tidyTray } from './leaving';
 import { apply, getState, subscribe } from './store';
 
 const RESTART_MS = 5000;
@@ -21,14 +21,12 @@ const hasFence = (state) => state.checklists.some((list) => list.geo);
 const wanted = (state) => JSON.stringify([state.isPro, hasFence(state), watchedRegions(state)]);
 
 function startWatcher() {
-  // A fence's first clear fix tells of the time before the watcher ran.
-  const seen = new Set();
+  // However long a fence's first clear fix takes, it tells of the time before the watcher ran.
+  expectCatchUp(Infinity);
   function reportFix(fix) {
     for (const { identifier, ...region } of watchedRegions(getState())) {
       const side = sideOf(region, fix);
-      if (!side) continue;
-      reportSide(identifier, side, !seen.has(identifier));
-      seen.add(identifier);
+      if (side) reportSide(identifier, side);
     }
   }
   // iOS ends a watch at any error, even a passing one in a lift.
@@ -44,6 +42,7 @@ async function sync(isForced) {
   const regions = watchedRegions(state);
   const isAlways = state.access?.location === 'always';
   synced = wanted(state);
+  expectCatchUp();
   const isRegistered = await registerRegions(isAlways ? regions : []);
   if (isAlways && !isRegistered) apply(noteAccess, { ...state.access, wasRefused: true });
 
@@ -62,7 +61,9 @@ export function syncFences() {
 }
 
 export function followFences() {
+  tidyTray();
   return subscribe(() => {
+    tidyTray();
     if (synced !== null && synced !== wanted(getState())) inTurn(() => sync(false));
   });
 }

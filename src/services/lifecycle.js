@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { leaveApp, openApp, refreshClock } from '../checklists/settle';
 import { MINUTE, refreshZone } from '../utils/wallClock';
 import { followFences, syncFences } from './fenceSync';
+import { expectCatchUp } from './leaving';
 import { onWriteElsewhere } from './otherWindows';
 import { apply, load, reload, save } from './store';
 
@@ -24,6 +25,7 @@ export function runLifecycle(onOpened) {
 
   async function follow(status) {
     if (status === 'active') {
+      expectCatchUp();
       beat();
       if (!hasOpened) apply(openApp);
       hasOpened = true;

@@ -1,10 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { ALERT_STYLES } from '../checklists/fences';
-import { leavingMessage } from '../checklists/notices';
 import { capitalised } from '../utils/wording';
 
 const soundFile = (style) => `alert_${style}.wav`;
-const channelOf = (style) => `leaving-${style}`;
+const channelOf = (style) => `leaving-${style}-vibrating`;
 
 // iOS counts the app as in the foreground while it is merely inactive, and would drop the notification.
 Notifications.setNotificationHandler({
@@ -16,12 +15,13 @@ Notifications.setNotificationHandler({
   }),
 });
 
-// On Android a channel's sound is fixed for good, so each style has its own.
+// On Android a channel's sound and vibration are fixed for good, so each style has its own.
 function createChannel(style) {
   return Notifications.setNotificationChannelAsync(channelOf(style), {
     name: `Leaving alert: ${capitalised(style)}`,
     importance: Notifications.AndroidImportance.HIGH,
     sound: soundFile(style),
+    enableVibrate: true,
   });
 }
 
@@ -34,15 +34,14 @@ export async function askToNotify() {
 }
 
 /** Resolves to whether the notification went out. */
-export async function notifyLeaving(list) {
-  const style = list.geo.alertStyle;
+export async function notifyLeaving(listId, style, message) {
   try {
     if (!(await canNotify())) return false;
     await createChannel(style);
     await Notifications.scheduleNotificationAsync({
       // With the checklist's id, a new alert replaces its last.
-      identifier: list.id,
-      content: { ...leavingMessage(list), sound: soundFile(style) },
+      identifier: listId,
+      content: { ...message, sound: soundFile(style) },
       trigger: { channelId: channelOf(style) },
     });
     return true;
@@ -50,6 +49,10 @@ export async function notifyLeaving(list) {
     return false;
   }
 }
+
+/** Never rejects: a notification left in the tray is no reason to stop the task. */
+export const withdrawNotification = (listId) =>
+  Notifications.dismissNotificationAsync(listId).catch(() => {});
 
 /** Calls back with the checklist's id, also for the tap that started the app. */
 export function onNotificationTap(listener) {

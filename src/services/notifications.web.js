@@ -6,4 +6,6 @@ export const askToNotify = async () => {};
 
 export const notifyLeaving = async () => false;
 
+export const withdrawNotification = async () => {};
+
 export const onNotificationTap = () => () => {};

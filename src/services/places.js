@@ -11,12 +11,14 @@ const inTurn = createQueue();
 let latestText;
 
 export const PlaceSearch = {
+  /** The web has no geocoder, and would answer "no match" to everything. */
+  exists: Platform.OS !== 'web',
+
   /** Resolves to `{ places, isAvailable }`. The platform's geocoder is all that sees the text. */
   async suggest(text) {
     const unavailable = { places: [], isAvailable: false };
     latestText = text;
-    // The web has no geocoder, and would answer "no match" to everything.
-    if (Platform.OS === 'web' || (await isOffline())) return unavailable;
+    if (!PlaceSearch.exists || (await isOffline())) return unavailable;
     const lookUp = inTurn(() => (text === latestText ? Location.geocodeAsync(text) : []));
     const results = await withTimeout(lookUp, SEARCH_TIMEOUT_MS).catch(() => null);
     if (!results || results === TIMED_OUT) return unavailable;

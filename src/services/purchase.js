@@ -9,24 +9,22 @@ const pending = {};
 
 async function complete(kind) {
   const result = await Billing[kind]();
-  if (!result.ok) return result.reason;
+  if (!result.ok) return result.hasNoPurchase ? 'noPurchase' : result.reason;
   apply(unlockPro, result);
   await save();
   return 'unlocked';
 }
 
 /**
- * `kind` is 'buy' or 'restore'. Resolves to 'unlocked', 'cancelled', 'offline', 'failed' or 'timedOut'.
- * A second call joins the first, and a success that comes after the timeout still unlocks.
+ * `kind` is 'buy' or 'restore'. Resolves to 'unlocked', 'noPurchase', 'cancelled', 'offline', 'failed' or 'timedOut'.
+ * A call joins one that the store has yet to answer, even after a timeout, and a late success still unlocks.
  */
-export function askStore(kind) {
-  pending[kind] ??= withTimeout(complete(kind), TIMEOUT_MS)
-    .then(
-      (outcome) => (outcome === TIMED_OUT ? 'timedOut' : outcome),
-      () => 'failed',
-    )
+export async function askStore(kind) {
+  pending[kind] ??= complete(kind)
+    .catch(() => 'failed')
     .finally(() => delete pending[kind]);
-  return pending[kind];
+  const outcome = await withTimeout(pending[kind], TIMEOUT_MS);
+  return outcome === TIMED_OUT ? 'timedOut' : outcome;
 }
 
 /** Resolves to the price, or to null if the store doesn't give one in time. */

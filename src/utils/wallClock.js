@@ -37,7 +37,10 @@ function offsetAt(at) {
   return perZone(instant, () => {
     const text = perZone('numeric', () => new Intl.DateTimeFormat('en-US', NUMERIC)).format(instant);
     const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
-    return Date.UTC(year, month - 1, day, hour % 24, minute) - instant;
+    // iOS can rewrite the pattern for its 12-hour setting, whatever was asked for.
+    const half = text.match(/([ap])\.? ?m/i)?.[1].toLowerCase();
+    const hours = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour % 24;
+    return Date.UTC(year, month - 1, day, hours, minute) - instant;
   });
 }
 

@@ -46,7 +46,7 @@ describe('with the app closed', () => {
     await moveTo(AWAY);
     expect(device.process.library).toBeUndefined();
     expect(posted()).toMatchObject([
-      { title: 'Lockup: 1 item still open', body: 'Item 4', sound: 'alert_urgent.wav' },
+      { title: 'Lockup: you left with 1 open', body: 'Item 4', sound: 'alert_urgent.wav' },
     ]);
 
     await moveTo(HERE);
@@ -63,7 +63,7 @@ describe('with the app closed', () => {
     await start();
     await startHeadless();
     await launch();
-    expect([posted(), sees('Before you go'), watched()]).toEqual([[], false, ['Lockup']]);
+    expect([posted(), sees(/^You left with/), watched()]).toEqual([[], false, ['Lockup']]);
   });
 
   test('exit, restart, exit gives one alert; coming back and leaving gives a second in its place', async () => {
@@ -81,7 +81,7 @@ describe('with the app closed', () => {
     await kill();
     jest.setSystemTime(NOW + DAY);
     await moveTo(AWAY);
-    expect(posted()).toMatchObject([{ body: 'Item 1 · Item 2 · Item 3 · Item 4' }]);
+    expect(posted()).toMatchObject([{ body: 'Item 1\nItem 2\nItem 3\nItem 4' }]);
   });
 
   test('the task never runs the on-open reset, but a screen that inherits its runtime does', async () => {
@@ -144,14 +144,14 @@ describe('with the app closed', () => {
 });
 
 describe('with the app open', () => {
-  test('the alert loops at the chosen volume until Stop', async () => {
+  test('the alert loops at the chosen volume until it is dismissed', async () => {
     await start({ geo: fence({ alertStyle: 'alarm', volume: 0.35 }) });
     await moveTo(AWAY);
-    expect([sees('Lockup: 1 item still open'), posted()]).toEqual([true, []]);
+    expect([sees('You left with 1 open'), posted()]).toEqual([true, []]);
     expect([...device.audio.playing]).toEqual([{ file: 'alert_alarm.wav', volume: 0.35, isLooping: true }]);
-    await press('Stop');
+    await press('Dismiss');
     expect([
-      sees('Before you go'),
+      sees(/^You left with/),
       device.audio.playing.size,
       device.audio.mode.playsInSilentModeIOS,
     ]).toEqual([false, 0, false]);
@@ -161,7 +161,7 @@ describe('with the app open', () => {
     await start({ geo: fence({ alertStyle: 'siren' }) });
     await moveTo(AWAY);
     await leaveAndReturn();
-    expect([sees('Before you go'), device.audio.playing.size]).toEqual([true, 0]);
+    expect([sees(/^You left with/), device.audio.playing.size]).toEqual([true, 0]);
   });
 
   test('taps racing with exits on slow storage lose no tick', async () => {
@@ -186,10 +186,10 @@ describe('with the app open', () => {
     await start();
     expect([sees(/only while the app is open/), device.regions]).toEqual([true, null]);
     await moveTo(metresNorth(500, 900));
-    expect(sees('Before you go')).toBe(false);
+    expect(sees(/^You left with/)).toBe(false);
     await leaveAndReturn(() => expect(device.process.watchers.size).toBe(0));
     await moveTo(AWAY);
-    expect([sees('Before you go'), device.process.watchers.size]).toEqual([true, 1]);
+    expect([sees(/^You left with/), device.process.watchers.size]).toEqual([true, 1]);
   });
 });
 
@@ -207,7 +207,7 @@ describe('under "while using"', () => {
       jest.setSystemTime(NOW + away);
       device.position = AWAY;
       await launch();
-      expect([sees('Before you go'), onDisk('checklists')[0].geo.exited]).toEqual([alerts, true]);
+      expect([sees(/^You left with/), onDisk('checklists')[0].geo.exited]).toEqual([alerts, true]);
     },
   );
 
@@ -227,7 +227,7 @@ describe('under "while using"', () => {
     device.process.failWatch();
     await pass(6000);
     await moveTo(AWAY);
-    expect(sees('Before you go')).toBe(true);
+    expect(sees(/^You left with/)).toBe(true);
   });
 });
 
@@ -246,16 +246,16 @@ test.each([
   }
   expect(onDisk('checklists')[0].items.filter((item) => item.confirmed)).toEqual([]);
   await moveTo(AWAY);
-  expect(posted().length > 0 || sees('Before you go')).toBe(true);
+  expect(posted().length > 0 || sees(/^You left with/)).toBe(true);
 });
 
 test('an alert that couldn’t be sent waits for the app, unless the user has come back', async () => {
   device.notifications.granted = false;
   await start();
   await leaveAndReturn(() => walk(AWAY, HERE));
-  expect(sees('Before you go')).toBe(false);
+  expect(sees(/^You left with/)).toBe(false);
   await leaveAndReturn(() => moveTo(AWAY));
-  expect(sees('Before you go')).toBe(true);
+  expect(sees(/^You left with/)).toBe(true);
 });
 
 test('the registered regions follow deactivation, deletion, expiry and purchase', async () => {

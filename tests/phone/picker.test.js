@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { checklist, fence, HOME, metresNorth, stored } from '../support/data';
 import { device } from './support/device';
-import { launch, leaveAndReturn, NOW, onDisk, pass } from './support/phone';
+import { launch, leaveAndReturn, NOW, onDisk, pass, setKeyboard } from './support/phone';
 import { fire, press, readerAction, screen, sees, type } from './support/user';
 
 const savedFence = () => onDisk('checklists')[0].geo;
@@ -25,6 +25,8 @@ test('a new fence starts where the phone is, asks for what it needs, and can be 
   expect(device.mapRegion).toMatchObject(HOME);
   await readerAction(screen().getByLabelText('Radius'), 'increment');
   await press('Save');
+  expect([sees(/with the app closed/), device.prompts]).toEqual([true, []]);
+  await press('Continue');
   expect(savedFence()).toMatchObject({ ...HOME, radiusM: 250, armed: true });
   expect([device.regions.length, device.notifications.granted]).toEqual([1, true]);
 
@@ -126,8 +128,74 @@ test('going back with unsaved changes asks first', async () => {
   expect([savedFence().alertStyle, sees('Edit checklist')]).toEqual(['siren', true]);
 });
 
-// iOS doesn't report an approximate grant.
+test('an untouched picker closes without a question, and one whose save failed asks', async () => {
+  await openPicker();
+  await press('Back');
+  expect(sees('Edit checklist')).toBe(true);
+  device.location.servicesOn = false;
+  await press('Set location');
+  await press('Siren', 'radio');
+  for (const name of ['Save', 'OK', 'Back']) await press(name);
+  expect([savedFence(), sees('Leave without saving?')]).toEqual([null, true]);
+});
+
+test('a fix vaguer than the radius is saved only with a radius that covers it', async () => {
+  device.position = metresNorth(0, 330);
+  await openPicker();
+  await press('Save');
+  expect([savedFence(), sees(/only known to within 330 m/)]).toEqual([null, true]);
+  await press('Save with 350 m');
+  expect(savedFence()).toMatchObject({ ...HOME, radiusM: 350, armed: true });
+});
+
+test('a tap on a map label places the pin', async () => {
+  await openPicker();
+  await fire(screen().getByTestId('place-map'), 'poiClick', { nativeEvent: { coordinate: PARK } });
+  await press('Save');
+  expect(savedFence()).toMatchObject(PARK);
+});
+
+test('a screen reader can adjust a slider, and hears actions in words', async () => {
+  await openPicker();
+  const { role, accessibilityRole } = screen().getByLabelText('Radius').props;
+  expect([role, accessibilityRole]).toEqual([undefined, 'adjustable']);
+  await press('Back');
+  expect(
+    screen()
+      .getByLabelText('Reorder Item 1')
+      .props.accessibilityActions.map(({ name }) => name),
+  ).toEqual(['Move up', 'Move down']);
+});
+
+test('the page gives way to the keyboard, and returns to full height when it closes', async () => {
+  await openPicker();
+  const page = () => screen().getByTestId('page');
+  const gap = () => require('react-native').StyleSheet.flatten(page().props.style).paddingBottom;
+  await fire(page(), 'layout', {
+    persist() {},
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } },
+  });
+  await setKeyboard(true);
+  expect(gap()).toBe(344);
+  await setKeyboard(false);
+  expect(gap()).toBe(0);
+});
+
+// iOS doesn't report an approximate grant, and always has a map.
 if (Platform.OS === 'android') {
+  test('refused coordinates store nothing, and the current position clears them', async () => {
+    device.hasMapsKey = false;
+    await openPicker(fence({ ...PARK }));
+    await type('Coordinates', '48,85');
+    await press('Save');
+    expect([savedFence().latitude, sees(/could be one number/)]).toEqual([PARK.latitude, true]);
+    for (const name of ['OK', 'Use current position']) await press(name);
+    expect([sees(/could be one number/), screen().getByLabelText('Coordinates').props.value]).toEqual([
+      false,
+      '51.50000, -0.12000',
+    ]);
+  });
+
   test('an approximate grant leaves the fence disarmed, and says why', async () => {
     device.location.granted = 'approximate';
     await openPicker();

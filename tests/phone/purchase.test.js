@@ -33,7 +33,11 @@ test('a slow store times out, and its late success still unlocks', async () => {
   expect([sees(/taking too long/), onDisk('entitlement')]).toEqual([true, FREE]);
   await pass(5000);
   await pass(1000);
-  expect([onDisk('entitlement').proPurchased, sees('Library')]).toEqual([true, true]);
+  expect([onDisk('entitlement').proPurchased, sees('Library'), sees(/^Pro is unlocked/)]).toEqual([
+    true,
+    true,
+    true,
+  ]);
 });
 
 test('Buy pressed again while the store is at work buys once', async () => {
@@ -41,4 +45,22 @@ test('Buy pressed again while the store is at work buys once', async () => {
   for (const name of ['Buy Pro', 'Back', 'New checklist', 'Buy Pro']) await press(name);
   await pass(30_000);
   expect(device.storage.writes.filter((key) => key === 'billing-stand-in:purchase')).toHaveLength(1);
+});
+
+test('Buy pressed again after the timeout joins the purchase still under way', async () => {
+  await openPaywall('slow');
+  await press('Buy Pro');
+  await pass(10_000);
+  await press('Buy Pro');
+  await pass(30_000);
+  expect(device.storage.writes.filter((key) => key === 'billing-stand-in:purchase')).toHaveLength(1);
+});
+
+test('a store that fails during Restore says to try again, not that there is no purchase', async () => {
+  await openPaywall('failed');
+  await press('Restore purchase');
+  expect([sees(/try again/), sees(/No earlier purchase/)]).toEqual([true, false]);
+  delete device.disk['billing-stand-in:outcome'];
+  await press('Restore purchase');
+  expect(sees(/No earlier purchase/)).toBe(true);
 });

@@ -106,6 +106,17 @@ test('a duplicate has no ticks, and its name is shortened between emoji', () => 
   expect(copy.items.map((item) => item.confirmed)).toEqual([false, false, false, false]);
 });
 
+test('a duplicate carries over fields that it knows nothing of', () => {
+  const source = checklist({ colour: 'red' });
+  source.items[0].note = 'Top lock too';
+  const app = appWith([source]);
+  app.do(duplicateList, { sourceId: source.id, listId: 'copy' });
+  expect(app.state.checklists[1]).toMatchObject({
+    colour: 'red',
+    items: [{ note: 'Top lock too' }, {}, {}, {}],
+  });
+});
+
 test('a blank checklist outlives a restart only if the user gave it something', () => {
   const app = appWith([]);
   app.do(createList, { listId: 'blank', templateId: null });
@@ -165,6 +176,13 @@ test('coordinates are read as maps write them, and never guessed', () => {
   for (const text of ['51.5, -0.12', ' (51.5,−0.12) ', '51.5 -0.12']) {
     expect(readCoordinates(text)).toEqual({ latitude: 51.5, longitude: -0.12 });
   }
+  for (const text of ['51.5° N, 0.12° W', '51.5n 0.12w', 'N 51.5 W 0.12', '0.12° W, 51.5° N']) {
+    expect(readCoordinates(text)).toEqual({ latitude: 51.5, longitude: -0.12 });
+  }
+  expect(readCoordinates('33.9 S, 151 E')).toEqual({ latitude: -33.9, longitude: 151 });
+  expect(() => readCoordinates('48,85')).toThrow('could be one number');
+  for (const text of ['-51.5 N, 0.12 W', '51.5 N, 0.12 S'])
+    expect(() => readCoordinates(text)).toThrow('Write latitude');
   expect(() => readCoordinates('51,5, -0,12')).toThrow('Write latitude');
   expect(() => readCoordinates('91, 0')).toThrow('Latitude goes');
 });

@@ -1,9 +1,13 @@
 import * as fc from 'fast-check';
-import { crossFence, dismissLeaving, noteAccess, saveFence } from '../../src/checklists/fences';
+import { dismissAlerts } from '../../src/checklists/alerts';
+import { crossFence } from '../../src/checklists/crossings';
+import { noteAccess, saveFence } from '../../src/checklists/fences';
 import { sideOf } from '../../src/checklists/geography';
 import { deleteList, setActive } from '../../src/checklists/library';
+import { leaveApp } from '../../src/checklists/settle';
+import { resetList } from '../../src/checklists/ticks';
 import { checklist, fence, HOME, metresNorth } from '../support/data';
-import { appWith } from './support/app';
+import { appWith, NOON } from './support/app';
 
 function atHome() {
   const app = appWith([checklist({ geo: fence() })]);
@@ -41,8 +45,8 @@ test('any run of events and restarts alerts once for each turn from inside to ou
       for (const side of events) {
         if (side === 'restart') app.restart();
         else app.do(crossFence, { side });
-        alerts += app.state.leavingIds.length;
-        app.do(dismissLeaving, { listIds: [app.list.id] });
+        alerts += app.alerts.length;
+        app.do(dismissAlerts);
       }
       const sides = events.filter((event) => event !== 'restart').join(' ');
       expect(alerts).toBe(sides.split('inside outside').length - 1);
@@ -63,12 +67,48 @@ test.each([
   const app = atHome();
   change(app);
   app.do(crossFence, { side: 'outside' });
-  expect(app.state.leavingIds).toHaveLength(alerts);
+  expect(app.alerts).toHaveLength(alerts);
 });
 
 test('an alert goes with its checklist', () => {
   const app = atHome();
   app.do(crossFence, { side: 'outside' });
   app.do(deleteList);
-  expect(app.state.leavingIds).toEqual([]);
+  expect(app.alerts).toEqual([]);
+});
+
+test.each([
+  [5, 100],
+  [249.6, 250],
+  [50_000, 1000],
+])('a radius of %s m is saved as %i m, a size that a phone can watch', (radiusM, saved) => {
+  const app = atHome();
+  app.do(saveFence, fence({ radiusM }));
+  expect(app.list.geo.radiusM).toBe(saved);
+});
+
+test('an exit learnt late alerts only if the device was seen inside since the last reset', () => {
+  const steps = fc.array(fc.constantFrom('inside', 'reset', 'tick', 'leaveApp', 'restart'), {
+    maxLength: 12,
+  });
+  fc.assert(
+    fc.property(steps, (run) => {
+      const app = appWith([checklist({ at: NOON - 1, geo: fence() })]);
+      let [isFollowed, wasSeen] = [false, false];
+      for (const step of run) {
+        app.wait(1000);
+        ({
+          inside: () => app.do(crossFence, { side: 'inside', isOnScreen: true }),
+          reset: () => app.do(resetList),
+          tick: () => app.confirm(0),
+          leaveApp: () => app.do(leaveApp),
+          restart: () => app.restart(),
+        })[step]();
+        if (['inside', 'leaveApp', 'restart'].includes(step)) isFollowed = step === 'inside';
+        if (['inside', 'reset'].includes(step)) wasSeen = isFollowed;
+      }
+      app.do(crossFence, { side: 'outside', isLate: true });
+      expect(app.alerts.length).toBe(Number(wasSeen));
+    }),
+  );
 });

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { oldTicksNotice, tickLine, verdictOf } from '../../src/checklists/answers';
 import { setResetRule } from '../../src/checklists/editing';
-import { crossFence } from '../../src/checklists/fences';
+import { crossFence } from '../../src/checklists/crossings';
 import { standingOf, undoableTick } from '../../src/checklists/freshness';
 import { unconfirmItem } from '../../src/checklists/ticks';
 import { checklist, daily, DAY, fence, HOUR, iso, MINUTE, ON_OPEN, weekly } from '../support/data';

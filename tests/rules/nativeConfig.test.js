@@ -55,3 +55,22 @@ test('each alert style has a listed PCM file under 30 s, and the loops are long'
     expect(seconds > 10).toBe(/alarm|siren/.test(file));
   }
 });
+
+describe('expo-task-manager, which would stop delivering events once the app is opened after a headless run,', () => {
+  test('is installed with its patch', () => {
+    const folder = 'node_modules/expo-task-manager/android/src/main/java/expo/modules/taskManager';
+    const source = readFileSync(`${folder}/TaskService.java`, 'utf8');
+    const bodyOf = (method) => source.match(new RegExp(`void ${method}\\(.*?\\n  }`, 's'))[0];
+    expect(bodyOf('invalidateAppRecord')).not.toMatch('sHeadlessTaskManagers.remove');
+    expect(bodyOf('setTaskManager')).toMatch('sHeadlessTaskManagers.remove');
+  });
+
+  test('is built from that source, not from its prebuilt library', () => {
+    const output = execSync('npx expo-modules-autolinking resolve --platform android --json', {
+      encoding: 'utf8',
+    });
+    const { configuration, modules } = JSON.parse(output);
+    const { projects } = modules.find(({ packageName }) => packageName === 'expo-task-manager');
+    expect(configuration.buildFromSource).toEqual(projects.map(({ name }) => name));
+  });
+});

@@ -186,3 +186,13 @@ describe('for any zone and rule', () => {
     );
   });
 });
+
+test.each([
+  ['2027-01-06T00:30Z', '2027-01-06T06:00Z'],
+  ['2027-01-06T12:30Z', '2027-01-07T06:00Z'],
+  ['2027-07-06T20:30Z', '2027-07-07T05:00Z'],
+])('at %s the next reset is right though the formatter writes AM or PM', (now, next) => {
+  const plain = Intl.DateTimeFormat.getMockImplementation();
+  Intl.DateTimeFormat.mockImplementation((locale, options) => plain(locale, { ...options, hour12: true }));
+  expect(boundariesAround(daily('06:00'), at(now)).next).toBe(at(next));
+});

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { clearedRound, lastRoundLine } from '../../src/checklists/answers';
 import { deleteItem, moveItem, renameItem } from '../../src/checklists/itemEditing';
-import { crossFence, noteAccess, setResetOnReturn } from '../../src/checklists/fences';
+import { crossFence } from '../../src/checklists/crossings';
+import { noteAccess, setResetOnReturn } from '../../src/checklists/fences';
 import { lastResetText } from '../../src/checklists/resets';
 import { listText } from '../../src/checklists/storedText';
 import { resetList } from '../../src/checklists/ticks';

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { AWAY_MINUTES } from '../../checklists/crossings';
 import { nudgeResetTime, setResetRule, setResetTime } from '../../checklists/editing';
-import { AWAY_MINUTES, setResetOnReturn } from '../../checklists/fences';
+import { setResetOnReturn } from '../../checklists/fences';
 import { isScheduled, kindOf, RESET_KINDS } from '../../checklists/resetKinds';
 import { nextResetText } from '../../checklists/resets';
 import useRules from '../../hooks/useRules';

@@ -14,6 +14,9 @@ function factoryReset() {
     // 'always', 'whileUsing', 'approximate' or 'denied'. `answer` is what the user grants when asked.
     location: { granted: 'always', answer: null, servicesOn: true },
     regions: null,
+    // Crossings that the system has yet to report, or null while it reports them at once.
+    lateCrossings: null,
+    prompts: [],
     geocoder: { places: {}, asked: [], delayMs: 0, fails: false },
     notifications: { granted: true, answer: null, channels: {}, posted: [], tray: new Map(), lastTap: null },
     audio: { fails: false, mode: {}, playing: new Set() },

@@ -21,6 +21,6 @@ const report = (region) =>
   });
 
 /** Both platforms send Enter or Exit for every region at each registration and each process start. */
-const reportAll = () => Promise.all((device.regions ?? []).map(report));
+const reportAll = () => Promise.all(device.location.servicesOn ? (device.regions ?? []).map(report) : []);
 
 module.exports = { deliver, report, reportAll, stateOf };

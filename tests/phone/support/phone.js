@@ -1,4 +1,5 @@
 // Starts, stops and moves the app as a phone would. Each start has fresh modules, like a new process.
+const { execSync } = require('node:child_process');
 const { device } = require('./device');
 const { report, reportAll, stateOf } = require('./geofences');
 
@@ -32,9 +33,14 @@ function startProcess() {
     watchers: new Set(),
     stateListeners: new Set(),
     tapListeners: new Set(),
+    backListeners: [],
   };
   device.process = process;
-  const { AppState, Linking, ScrollView } = require('react-native');
+  const { AppState, BackHandler, Linking, ScrollView } = require('react-native');
+  BackHandler.addEventListener = (_, listener) => {
+    process.backListeners.unshift(listener);
+    return { remove: () => process.backListeners.splice(process.backListeners.indexOf(listener), 1) };
+  };
   ScrollView.prototype.getNativeScrollRef = () => ({ measureInWindow() {} });
   Linking.getInitialURL = async () => null;
   Linking.addEventListener = () => ({ remove() {} });
@@ -86,18 +92,49 @@ async function leaveAndReturn(meanwhile) {
 async function moveTo(position) {
   const before = (device.regions ?? []).map(stateOf);
   device.position = position;
+  if (!device.location.servicesOn) return;
   const crossed = (device.regions ?? []).filter((region, index) => stateOf(region) !== before[index]);
-  if (crossed.length && !device.process) await startHeadless();
-  await act(async () => {
-    device.process?.watchers.forEach((watcher) => watcher({ coords: position }));
-    await Promise.all(crossed.map(report));
-  });
+  await act(() => device.process?.watchers.forEach((watcher) => watcher({ coords: position })));
+  if (device.lateCrossings) device.lateCrossings.push(...crossed);
+  else await reportCrossings(crossed);
+}
+
+async function reportCrossings(regions) {
+  if (regions.length && !device.process) await startHeadless();
+  await act(() => Promise.all(regions.map(report)));
+}
+
+/** Android remakes the activity, and so mounts the app anew, on a change that the manifest doesn't claim. */
+async function changeConfiguration(name) {
+  if (claimedChanges().includes(name)) return;
+  await device.process.library.cleanupAsync();
+  await mount('active');
+}
+
+function claimedChanges() {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  device.manifest ??= execSync('npx expo config --type introspect --json', { env, encoding: 'utf8' });
+  return device.manifest.match(/"android:configChanges":"(.*?)"/)[1].split('|');
+}
+
+const pressBack = () => act(() => device.process.backListeners.some((listener) => listener()));
+
+/** Android tells of a closed keyboard with a frame that still leaves out the system bars. */
+async function setKeyboard(isOpen) {
+  const { DeviceEventEmitter, Platform } = require('react-native');
+  const endCoordinates = { screenY: isOpen ? 500 : 780, height: isOpen ? 300 : 0, screenX: 0, width: 390 };
+  for (const when of Platform.OS === 'ios' ? ['Will', 'Did'] : ['Did']) {
+    await act(() =>
+      DeviceEventEmitter.emit(`keyboard${when}${isOpen ? 'Show' : 'Hide'}`, { endCoordinates }),
+    );
+  }
 }
 
 const onDisk = (section) => JSON.parse(device.disk[`lcr:${section}`]).data;
 
 module.exports = {
   act,
+  changeConfiguration,
   kill,
   launch,
   leaveAndReturn,
@@ -106,6 +143,9 @@ module.exports = {
   NOW,
   onDisk,
   pass,
+  pressBack,
+  reportCrossings,
   setAppState,
+  setKeyboard,
   startHeadless,
 };

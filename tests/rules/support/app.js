@@ -1,3 +1,4 @@
+import { listsToAlert } from '../../../src/checklists/alerts';
 import { adopt } from '../../../src/checklists/loading';
 import { Refusal } from '../../../src/checklists/refusal';
 import { openApp, settle } from '../../../src/checklists/settle';
@@ -47,7 +48,7 @@ export function appOn(texts, now = NOON) {
       return this.list.items.map((item) => item.title);
     },
     get alerts() {
-      return this.state.leavingIds;
+      return listsToAlert(this.state);
     },
     /** Acts on the first checklist unless told otherwise, and returns any refusal. */
     do(rule, input) {

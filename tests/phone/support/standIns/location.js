@@ -10,7 +10,10 @@ function foreground() {
   return { granted: granted !== 'denied', ...(Platform.OS === 'android' && { android: { accuracy } }) };
 }
 
-const background = () => ({ granted: device.location.granted === 'always' });
+const background = () => ({
+  granted: device.location.granted === 'always',
+  canAskAgain: device.location.answer !== null,
+});
 
 function requireFix() {
   if (!foreground().granted || !device.location.servicesOn) throw new Error('Location is unavailable');
@@ -30,6 +33,7 @@ module.exports = {
   },
 
   async requestBackgroundPermissionsAsync() {
+    device.prompts.push('background');
     if (foreground().granted && device.location.answer === 'always') device.location.granted = 'always';
     return background();
   },
@@ -37,6 +41,11 @@ module.exports = {
   async getCurrentPositionAsync() {
     requireFix();
     return { coords: device.position };
+  },
+
+  async getLastKnownPositionAsync() {
+    if (!foreground().granted) throw new Error('Not authorized');
+    return device.location.servicesOn ? { coords: device.position, timestamp: Date.now() } : null;
   },
 
   async watchPositionAsync(options, listener, onError) {

@@ -25,9 +25,14 @@ module.exports = {
   async scheduleNotificationAsync({ identifier, content, trigger }) {
     if (!system.granted) return;
     const sound = (isAndroid ? system.channels[trigger?.channelId] : content)?.sound ?? 'default';
-    const notification = { identifier, title: content.title, body: content.body, sound };
+    const vibrates = !isAndroid || system.channels[trigger?.channelId]?.enableVibrate === true;
+    const notification = { identifier, title: content.title, body: content.body, sound, vibrates };
     system.posted.push(notification);
     system.tray.set(identifier, notification);
+  },
+
+  async dismissNotificationAsync(identifier) {
+    system.tray.delete(identifier);
   },
 
   getLastNotificationResponse: () => system.lastTap,
