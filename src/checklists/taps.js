@@ -1,8 +1,8 @@
 // What a tap on an item means. Whether a touch is a tap at all is for services/touches.js.
+import { confirmItem, NOT_READY, unconfirmItem } from './confirmations';
 import { ADVANCE_MS, showHint, withAdvance } from './cursor';
 import { isComplete } from './progress';
 import { findItem, findList } from './state';
-import { confirmItem, NOT_READY, unconfirmItem } from './ticks';
 
 export const BURST_MS = 350;
 const TAKE_BACK_MS = 2000;

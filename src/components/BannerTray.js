@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import useIsTight from '../hooks/useIsTight';
+import { useIsShortScreen } from '../hooks/useShortScreen';
 import { column } from '../utils/theme';
 import BannerLine from './BannerLine';
 
 /** Shows the first of `banners`, and a second where there is room. The rest wait their turn. */
 export default function BannerTray({ banners }) {
-  const shown = banners.slice(0, useIsTight() ? 1 : 2);
+  const shown = banners.slice(0, useIsShortScreen() ? 1 : 2);
   if (!shown.length) return null;
   return (
     <View style={styles.tray}>

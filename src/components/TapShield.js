@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BURST_MS } from '../checklists/taps';
 import useTimer from '../hooks/useTimer';
 import { countsAsTap, onSpotToShield, SAME_SPOT } from '../services/touches';
-import { touchProps } from '../utils/touch';
+import { touchProps } from '../utils/touchEvents';
 
 const ignore = () => {};
 const SWALLOW = touchProps({

@@ -4,7 +4,7 @@ import { LIMITS, TOO_MUCH_TEXT } from '../checklists/text';
 import { ScrollAreaContext } from '../hooks/useScrollArea';
 import { useColors, useStyles } from '../hooks/useTheme';
 import { TARGET } from '../utils/theme';
-import Problem from './Problem';
+import ProblemText from './ProblemText';
 
 /** A `multiline` field takes pasted lines and wraps, but Return still submits. `quiet` drops the outline. */
 export default function TextField({
@@ -70,7 +70,7 @@ export default function TextField({
         ]}
         {...props}
       />
-      <Problem text={shownProblem} />
+      <ProblemText text={shownProblem} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { countsAsTap } from '../services/touches';
 import { onKeys } from '../utils/controls';
 import { TARGET } from '../utils/theme';
-import { pointOf } from '../utils/touch';
+import { pointOf } from '../utils/touchEvents';
 
 /** The base of every button. A double-tap is one press, unless the button `repeats`. */
 export default function Touchable({ onPress, repeats, role = 'button', disabled, style, ...props }) {

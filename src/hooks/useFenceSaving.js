@@ -4,7 +4,7 @@ import { noteAccess, removeFence, saveFence, widerRadius } from '../checklists/f
 import { locationNotice } from '../checklists/notices';
 import { askForAccess } from '../services/access';
 import { apply } from '../services/store';
-import useRules from './useRules';
+import useAttempt from './useAttempt';
 import { useList } from './useStore';
 
 const WHY_BACKGROUND = {
@@ -38,7 +38,7 @@ function useQuestion() {
 /** Saves or removes a fence, then closes the screen, unless there is a `shortfall` to explain first. */
 export default function useFenceSaving(listId) {
   const navigation = useNavigation();
-  const { attempt, tell, dialog } = useRules();
+  const { attempt, tell, dialog } = useAttempt();
   const { ask, question } = useQuestion();
   const [isSaved, setSaved] = useState(false);
   const obstacle = useList(listId, ({ geo }, state) =>

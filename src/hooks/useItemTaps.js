@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
+import { confirmItem, unconfirmItem } from '../checklists/confirmations';
 import { showHint } from '../checklists/cursor';
 import { offerUnconfirm, tapItem } from '../checklists/taps';
-import { confirmItem, unconfirmItem } from '../checklists/ticks';
 import { applyToItem } from '../services/confirming';
 import { beginPress, DRIFT, endPress, followPress, judgeLift } from '../services/touches';
 import { actionProps, onKeys } from '../utils/controls';
-import { touchProps } from '../utils/touch';
+import { touchProps } from '../utils/touchEvents';
 
 // On a row, long enough that neither a quick tap nor the start of a scroll is drawn as a press.
 const PRESS_SHOWS_MS = { list: 60, button: 0 };

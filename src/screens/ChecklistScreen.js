@@ -4,9 +4,9 @@ import BannerTray from '../components/BannerTray';
 import BottomBar from '../components/home/BottomBar';
 import ButtonView from '../components/home/ButtonView';
 import ChecklistTabs from '../components/home/ChecklistTabs';
+import EmptyHome from '../components/home/EmptyHome';
 import HomeHeader from '../components/home/HomeHeader';
 import ListView from '../components/home/ListView';
-import NothingShown from '../components/NothingShown';
 import SafePage from '../components/SafePage';
 import { useHomeBanners } from '../hooks/useBanners';
 import { useStore } from '../hooks/useStore';
@@ -26,7 +26,7 @@ export default function ChecklistScreen() {
     return (
       <SafePage>
         <HomeHeader listId={listId} />
-        <NothingShown listId={listId} />
+        <EmptyHome listId={listId} />
         {banners}
         <ChecklistTabs listId={listId} />
       </SafePage>

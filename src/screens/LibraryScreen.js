@@ -6,11 +6,11 @@ import { findList } from '../checklists/state';
 import { isLocked, MAX_TABS } from '../checklists/tabs';
 import Dialog from '../components/Dialog';
 import EmptyState from '../components/EmptyState';
-import LibraryCard from '../components/LibraryCard';
+import LibraryCard from '../components/library/LibraryCard';
 import MessageDialog from '../components/MessageDialog';
 import Page from '../components/Page';
 import PillButton from '../components/PillButton';
-import useRules from '../hooks/useRules';
+import useAttempt from '../hooks/useAttempt';
 import { useStore } from '../hooks/useStore';
 import { apply, getState } from '../services/store';
 
@@ -21,7 +21,7 @@ export default function LibraryScreen({ navigation }) {
     state.now,
     canCreate(state),
   ]);
-  const { attempt, tell, dialog } = useRules();
+  const { attempt, tell, dialog } = useAttempt();
   const [doomed, setDoomed] = useState(null);
 
   const actions = useMemo(

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { locationNotice, notificationNotice } from '../checklists/notices';
-import AlertSettings from '../components/AlertSettings';
 import Banner from '../components/Banner';
 import Dialog from '../components/Dialog';
+import AlertSettings from '../components/location/AlertSettings';
 import AlertSound from '../components/location/AlertSound';
+import PlaceChooser from '../components/location/PlaceChooser';
 import MessageDialog from '../components/MessageDialog';
 import MissingChecklist from '../components/MissingChecklist';
 import Page from '../components/Page';
 import PillButton from '../components/PillButton';
-import PlaceChooser from '../components/PlaceChooser';
 import ScrollArea from '../components/ScrollArea';
 import useFenceDraft from '../hooks/useFenceDraft';
 import useFenceSaving from '../hooks/useFenceSaving';

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { hasPurchased } from '../checklists/entitlement';
 import AppText from '../components/AppText';
 import Banner from '../components/Banner';
+import FeatureLine from '../components/FeatureLine';
 import Page from '../components/Page';
 import PillButton from '../components/PillButton';
-import Point from '../components/Point';
-import PurchaseProgress from '../components/PurchaseProgress';
 import ScrollArea from '../components/ScrollArea';
 import Section from '../components/Section';
+import PurchaseProgress from '../components/settings/PurchaseProgress';
 import usePurchase from '../hooks/usePurchase';
 import { useStore } from '../hooks/useStore';
 import { Billing } from '../services/billing';
@@ -55,7 +55,7 @@ export default function PaywallScreen({ navigation }) {
             {priceLine(price)}
           </AppText>
           {FEATURES.map((feature) => (
-            <Point key={feature.title} {...feature} />
+            <FeatureLine key={feature.title} {...feature} />
           ))}
         </Section>
       </ScrollArea>

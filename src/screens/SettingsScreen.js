@@ -1,14 +1,14 @@
 import { preference, renameApp } from '../checklists/preferences';
-import ActionSettings from '../components/ActionSettings';
-import ButtonSettings from '../components/ButtonSettings';
 import DraftField from '../components/DraftField';
 import Page from '../components/Page';
 import PillButton from '../components/PillButton';
-import PreferenceChips from '../components/PreferenceChips';
-import ProStatus from '../components/ProStatus';
 import ScrollArea from '../components/ScrollArea';
 import Section from '../components/Section';
-import ThemeSwatch from '../components/ThemeSwatch';
+import ActionSettings from '../components/settings/ActionSettings';
+import ButtonSettings from '../components/settings/ButtonSettings';
+import PreferenceChips from '../components/settings/PreferenceChips';
+import ProStatus from '../components/settings/ProStatus';
+import ThemeSwatch from '../components/settings/ThemeSwatch';
 import { useStore } from '../hooks/useStore';
 import { apply } from '../services/store';
 

@@ -1,7 +1,9 @@
 import templates from '../../src/assets/templates.json';
+import { confirmItem } from '../../src/checklists/confirmations';
 import { renameList } from '../../src/checklists/editing';
 import { undoEdit } from '../../src/checklists/editUndo';
 import { removeFence } from '../../src/checklists/fences';
+import { readCoordinates } from '../../src/checklists/geography';
 import {
   deleteItem,
   finishRenaming,
@@ -9,9 +11,7 @@ import {
   moveItem,
   renameItem,
 } from '../../src/checklists/itemEditing';
-import { readCoordinates } from '../../src/checklists/geography';
 import { createList, deleteList, duplicateList } from '../../src/checklists/library';
-import { confirmItem } from '../../src/checklists/ticks';
 import { readMinutes, timeOf } from '../../src/checklists/timeOfDay';
 import { checklist, daily, DAY, fence, manyLists } from '../support/data';
 import { appWith, NOON } from './support/app';

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { dismissAlerts } from '../../src/checklists/alerts';
+import { resetList } from '../../src/checklists/confirmations';
 import { crossFence } from '../../src/checklists/crossings';
 import { noteAccess, saveFence } from '../../src/checklists/fences';
 import { sideOf } from '../../src/checklists/geography';
 import { deleteList, setActive } from '../../src/checklists/library';
 import { leaveApp } from '../../src/checklists/settle';
-import { resetList } from '../../src/checklists/ticks';
 import { checklist, fence, HOME, metresNorth } from '../support/data';
 import { appWith, NOON } from './support/app';
 

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { oldTicksNotice, tickLine, verdictOf } from '../../src/checklists/answers';
-import { setResetRule } from '../../src/checklists/editing';
+import { unconfirmItem } from '../../src/checklists/confirmations';
 import { crossFence } from '../../src/checklists/crossings';
+import { setResetRule } from '../../src/checklists/editing';
 import { standingOf, undoableTick } from '../../src/checklists/freshness';
-import { unconfirmItem } from '../../src/checklists/ticks';
 import { checklist, daily, DAY, fence, HOUR, iso, MINUTE, ON_OPEN, weekly } from '../support/data';
 import { appWith, NOON } from './support/app';
 

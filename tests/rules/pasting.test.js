@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import templates from '../../src/assets/templates.json';
-import { addItems, renameItem } from '../../src/checklists/itemEditing';
 import { undoEdit } from '../../src/checklists/editUndo';
+import { addItems, renameItem } from '../../src/checklists/itemEditing';
 import { readList } from '../../src/checklists/pasting';
 import { checklist } from '../support/data';
 import { appWith, NOON } from './support/app';

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
+import { confirmItem, resetList } from '../../src/checklists/confirmations';
 import { renameList, setResetRule, setSequential } from '../../src/checklists/editing';
-import { addItems } from '../../src/checklists/itemEditing';
 import { trialDaysLeft, unlockPro } from '../../src/checklists/entitlement';
 import { noteAccess, saveFence } from '../../src/checklists/fences';
+import { addItems } from '../../src/checklists/itemEditing';
 import { createList, deleteList, duplicateList, setActive } from '../../src/checklists/library';
 import { trialEndingNotice } from '../../src/checklists/notices';
 import { choose, preference } from '../../src/checklists/preferences';
 import { activeLists } from '../../src/checklists/tabs';
-import { confirmItem, resetList } from '../../src/checklists/ticks';
 import { DAY, fence, FREE, iso, manyLists, trialFrom } from '../support/data';
 import { appWith, NOON } from './support/app';
 

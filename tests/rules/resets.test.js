@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { boundariesAround } from '../../src/checklists/boundaries';
 import { lastRoundLine, tickLine } from '../../src/checklists/answers';
+import { boundariesAround } from '../../src/checklists/boundaries';
 import { nudgeResetTime, setResetRule, setResetTime } from '../../src/checklists/editing';
 import { createList } from '../../src/checklists/library';
 import { describeRule } from '../../src/checklists/resetKinds';

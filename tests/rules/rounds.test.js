@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import { clearedRound, lastRoundLine } from '../../src/checklists/answers';
-import { deleteItem, moveItem, renameItem } from '../../src/checklists/itemEditing';
+import { resetList } from '../../src/checklists/confirmations';
 import { crossFence } from '../../src/checklists/crossings';
+import { unlockPro } from '../../src/checklists/entitlement';
 import { noteAccess, setResetOnReturn } from '../../src/checklists/fences';
+import { deleteItem, moveItem, renameItem } from '../../src/checklists/itemEditing';
 import { lastResetText } from '../../src/checklists/resets';
 import { listText } from '../../src/checklists/storedText';
-import { resetList } from '../../src/checklists/ticks';
-import { unlockPro } from '../../src/checklists/entitlement';
 import { checklist, daily, DAY, fence, HOUR, MINUTE, ON_OPEN, trialFrom, weekly } from '../support/data';
 import { appWith, NOON } from './support/app';
 

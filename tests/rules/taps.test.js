@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { confirmItem, resetList } from '../../src/checklists/confirmations';
 import {
   cursorIndex,
   goToItem,
@@ -11,7 +12,6 @@ import { setSequential } from '../../src/checklists/editing';
 import { addItems, deleteItem, finishRenaming, moveItem, renameItem } from '../../src/checklists/itemEditing';
 import { isComplete, ringFraction } from '../../src/checklists/progress';
 import { tapItem } from '../../src/checklists/taps';
-import { confirmItem, resetList } from '../../src/checklists/ticks';
 import { AUTO_ADVANCE, checklist, daily, DAY, HOUR, manyLists } from '../support/data';
 import { appWith, NOON } from './support/app';
 

@@ -4,7 +4,7 @@ import { nudgeResetTime, setResetRule, setResetTime } from '../../checklists/edi
 import { setResetOnReturn } from '../../checklists/fences';
 import { isScheduled, kindOf, RESET_KINDS } from '../../checklists/resetKinds';
 import { nextResetText } from '../../checklists/resets';
-import useRules from '../../hooks/useRules';
+import useAttempt from '../../hooks/useAttempt';
 import { useList } from '../../hooks/useStore';
 import { apply } from '../../services/store';
 import { WEEKDAYS } from '../../utils/wording';
@@ -25,7 +25,7 @@ function ReturnSwitch({ listId }) {
     Boolean(geo),
     state.isPro && Boolean(geo?.resetsOnReturn),
   ]);
-  const { attempt, dialog } = useRules();
+  const { attempt, dialog } = useAttempt();
   if (!hasPlace) return null;
   return (
     <>

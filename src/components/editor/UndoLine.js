@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { latestEdit, undoEdit } from '../../checklists/editUndo';
 import useAnnouncement from '../../hooks/useAnnouncement';
-import useRules from '../../hooks/useRules';
+import useAttempt from '../../hooks/useAttempt';
 import { useStore } from '../../hooks/useStore';
 import AppText from '../AppText';
 import MessageDialog from '../MessageDialog';
@@ -11,7 +11,7 @@ import Row from '../Row';
 /** Tells of the latest paste or removal, with the way back. */
 export default function UndoLine({ listId }) {
   const text = useStore((state) => latestEdit(state, listId)?.text);
-  const { attempt, dialog } = useRules();
+  const { attempt, dialog } = useAttempt();
   useAnnouncement(text);
   if (!text) return null;
   return (

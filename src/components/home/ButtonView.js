@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { cursorIndex, reachDeadline, showsSummary, stepCursor } from '../../checklists/cursor';
 import { isComplete } from '../../checklists/progress';
 import useAnnouncement from '../../hooks/useAnnouncement';
-import { useIsCramped } from '../../hooks/useIsTight';
+import { useIsVeryShortScreen } from '../../hooks/useShortScreen';
 import { useList, useStore } from '../../hooks/useStore';
 import useTimer from '../../hooks/useTimer';
 import { apply } from '../../services/store';
@@ -28,17 +28,17 @@ export default function ButtonView({ listId }) {
     const at = cursorIndex(state, list);
     return [showsSummary(state, list), at, list.items[at]?.title, list.items.length, isComplete(list)];
   });
-  const isCramped = useIsCramped();
+  const isVeryShort = useIsVeryShortScreen();
   const spoken = `${title}, item ${index + 1} of ${total}`;
   useAnnouncement(!isSummary && spoken);
   return (
-    <View style={[styles.view, isCramped && styles.withoutPager]}>
+    <View style={[styles.view, isVeryShort && styles.withoutPager]}>
       {isSummary ? (
         <Summary listId={listId} />
       ) : (
         <>
           <ConfirmButton listId={listId} index={index} onStep={step} />
-          {!isCramped && <Pager {...{ spoken, index, total, hasSummary }} onStep={step} />}
+          {!isVeryShort && <Pager {...{ spoken, index, total, hasSummary }} onStep={step} />}
         </>
       )}
       <AdvanceClock />

@@ -9,8 +9,8 @@ import useLoaded from '../../hooks/useLoaded';
 import { useList } from '../../hooks/useStore';
 import useTimer from '../../hooks/useTimer';
 import { column, dimmed } from '../../utils/theme';
+import loadMotion from '../loadMotion';
 import ConfirmFace from './ConfirmFace';
-import loadMotion from './loadMotion';
 
 const GAP = 24;
 

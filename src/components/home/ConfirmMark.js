@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import useLoaded from '../../hooks/useLoaded';
+import loadMotion from '../loadMotion';
 import TickMark from '../TickMark';
-import loadMotion from './loadMotion';
 
 /** The ring on the large button, holding a tick of `tickColor` once confirmed. `ref.play(id)` animates it. */
 export default function ConfirmMark({ ref, size, color, tickColor }) {

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { preference } from '../../checklists/preferences';
 import { ruleSummary } from '../../checklists/resets';
-import useIsTight from '../../hooks/useIsTight';
+import { useIsShortScreen } from '../../hooks/useShortScreen';
 import { useList, useStore } from '../../hooks/useStore';
 import AppText from '../AppText';
 import HeaderBand from '../HeaderBand';
@@ -17,7 +17,7 @@ function Names({ listId }) {
   const appName = useStore((state) => preference(state, 'appName'));
   const name = useList(listId, (list) => list.name);
   const isLong = useWindowDimensions().width < 130 + 13 * (name ?? appName).length;
-  const isTight = useIsTight();
+  const isShort = useIsShortScreen();
   const size = isLong ? 18 : 22;
   return (
     <View style={styles.fill}>
@@ -25,7 +25,7 @@ function Names({ listId }) {
         {appName}
       </AppText>
       {listId && (
-        <AppText role="heading" aria-level={2} size={size} bold inBar numberOfLines={isTight ? 1 : 2}>
+        <AppText role="heading" aria-level={2} size={size} bold inBar numberOfLines={isShort ? 1 : 2}>
           {name}
         </AppText>
       )}

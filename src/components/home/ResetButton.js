@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { resetList } from '../../checklists/ticks';
+import { resetList } from '../../checklists/confirmations';
 import { apply } from '../../services/store';
 import Dialog from '../Dialog';
 

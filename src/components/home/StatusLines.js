@@ -6,7 +6,7 @@ import { undoableTick } from '../../checklists/freshness';
 import { isComplete } from '../../checklists/progress';
 import { findItem } from '../../checklists/state';
 import useAnnouncement from '../../hooks/useAnnouncement';
-import useIsTight, { useIsCramped } from '../../hooks/useIsTight';
+import { useIsShortScreen, useIsVeryShortScreen } from '../../hooks/useShortScreen';
 import { useList } from '../../hooks/useStore';
 import useTimer from '../../hooks/useTimer';
 import { apply } from '../../services/store';
@@ -54,15 +54,15 @@ function LastRoundLink({ listId, text }) {
 /** Old ticks with the way to start again; then a hint or the last round, with the way to take a tick back. */
 export default function StatusLines({ listId }) {
   const { hint, hintedItem, undoItem, lastRound, oldTicks, isSummary, tip } = useList(listId, statusOf);
-  const [isTight, isCramped] = [useIsTight(), useIsCramped()];
+  const [isShort, isVeryShort] = [useIsShortScreen(), useIsVeryShortScreen()];
   useTimer(hint, HINT_MS, () => apply(clearHint));
   useAnnouncement(hint?.text);
 
   const [verb, item] = hintedItem ? ['Unconfirm', hintedItem] : ['Undo', undoItem];
-  const showsRound = lastRound && !hint && !(isCramped && (oldTicks || item));
-  const showsOld = oldTicks && !(isCramped && hint);
+  const showsRound = lastRound && !hint && !(isVeryShort && (oldTicks || item));
+  const showsOld = oldTicks && !(isVeryShort && hint);
   // A tip holds the line where there is room, so that the large button keeps its size through a confirm.
-  const showsTip = !hint && !item && !lastRound && !oldTicks && !isTight;
+  const showsTip = !hint && !item && !lastRound && !oldTicks && !isShort;
 
   return (
     <>

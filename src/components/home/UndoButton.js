@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { unconfirmItem } from '../../checklists/ticks';
+import { unconfirmItem } from '../../checklists/confirmations';
 import { apply } from '../../services/store';
 import AppText from '../AppText';
 import Icon from '../Icon';

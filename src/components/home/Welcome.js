@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { trialDaysLeft } from '../../checklists/entitlement';
-import useIsTight from '../../hooks/useIsTight';
+import { useIsShortScreen } from '../../hooks/useShortScreen';
 import { useStore } from '../../hooks/useStore';
 import { column } from '../../utils/theme';
 import { countOf } from '../../utils/wording';
 import AppText from '../AppText';
+import FeatureLine from '../FeatureLine';
 import PillButton from '../PillButton';
-import Point from '../Point';
 import Section from '../Section';
-import StartButtons from '../StartButtons';
+import StartButtons from './StartButtons';
 
 const POINTS = [
   { icon: 'check-circle', title: 'Tap to confirm', text: 'The item keeps the time you confirmed it.' },
@@ -26,7 +26,7 @@ const END_MARGIN = 24;
 
 export default function Welcome() {
   const days = useStore(trialDaysLeft);
-  const isTight = useIsTight();
+  const isShort = useIsShortScreen();
   const page = useRef(null);
   const [{ height, content, hasScrolled }, setExtent] = useState({});
   const note = (fields) => setExtent((extent) => ({ ...extent, ...fields }));
@@ -42,7 +42,7 @@ export default function Welcome() {
           scrollEventThrottle={100}
         >
           <View style={styles.intro}>
-            {!isTight && (
+            {!isShort && (
               <Image aria-hidden source={require('../../assets/icons/app.png')} style={styles.icon} />
             )}
             <AppText role="heading" aria-level={2} size={24} bold centered>
@@ -54,7 +54,7 @@ export default function Welcome() {
           </View>
           <Section>
             {POINTS.map((point) => (
-              <Point key={point.title} {...point} />
+              <FeatureLine key={point.title} {...point} />
             ))}
           </Section>
         </ScrollView>

@@ -1,11 +1,11 @@
 import { listsToAlert } from '../../../src/checklists/alerts';
+import { confirmItem } from '../../../src/checklists/confirmations';
 import { adopt } from '../../../src/checklists/loading';
 import { Refusal } from '../../../src/checklists/refusal';
 import { openApp, settle } from '../../../src/checklists/settle';
 import { INITIAL_STATE } from '../../../src/checklists/state';
 import { decode, keyOf, SECTIONS } from '../../../src/checklists/storedFormat';
 import { encode } from '../../../src/checklists/storedText';
-import { confirmItem } from '../../../src/checklists/ticks';
 import { refreshZone } from '../../../src/utils/wallClock';
 import { stored } from '../../support/data';
 

@@ -4,7 +4,7 @@ import Icon from './Icon';
 import Row from './Row';
 
 /** One point of an explanation. */
-export default function Point({ icon, title, text }) {
+export default function FeatureLine({ icon, title, text }) {
   return (
     <Row style={styles.point}>
       <Icon name={icon} size={24} />

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import Animated, { makeMutable, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { ADVANCE_MS } from '../../checklists/cursor';
-import { DRIFT } from '../../services/touches';
-import DragArea from '../DragArea';
+import { ADVANCE_MS } from '../checklists/cursor';
+import { DRIFT } from '../services/touches';
+import DragArea from './DragArea';
 
 const FAR_ENOUGH = 56;
 const FAST_ENOUGH = 500;

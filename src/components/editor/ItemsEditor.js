@@ -1,16 +1,16 @@
 import { useCallback, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import uuid from 'react-native-uuid';
-import { deleteItem, finishRenaming, moveItem, renameItem } from '../checklists/itemEditing';
-import useRules from '../hooks/useRules';
-import { ScrollAreaContext } from '../hooks/useScrollArea';
-import { useItem, useList } from '../hooks/useStore';
-import { apply } from '../services/store';
-import DraftField from './DraftField';
-import IconButton from './IconButton';
-import MessageDialog from './MessageDialog';
-import ReorderList from './ReorderList';
-import Section from './Section';
+import { deleteItem, finishRenaming, moveItem, renameItem } from '../../checklists/itemEditing';
+import useAttempt from '../../hooks/useAttempt';
+import { ScrollAreaContext } from '../../hooks/useScrollArea';
+import { useItem, useList } from '../../hooks/useStore';
+import { apply } from '../../services/store';
+import DraftField from '../DraftField';
+import IconButton from '../IconButton';
+import MessageDialog from '../MessageDialog';
+import ReorderList from '../ReorderList';
+import Section from '../Section';
 
 function ItemFields({ listId, itemId, attempt }) {
   const title = useItem(listId, itemId, (item) => item.title);
@@ -37,7 +37,7 @@ function ItemFields({ listId, itemId, attempt }) {
 
 export default function ItemsEditor({ listId }) {
   const items = useList(listId, (list) => list.items);
-  const { attempt, dialog } = useRules();
+  const { attempt, dialog } = useAttempt();
   const drawRow = useCallback(
     (itemId) => <ItemFields listId={listId} itemId={itemId} attempt={attempt} />,
     [listId, attempt],

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { coordinatesText } from '../checklists/geography';
-import usePlaceSearch from '../hooks/usePlaceSearch';
-import { PlaceSearch } from '../services/places';
-import AppText from './AppText';
-import TextField from './TextField';
-import Touchable from './Touchable';
+import { coordinatesText } from '../../checklists/geography';
+import usePlaceSearch from '../../hooks/usePlaceSearch';
+import { PlaceSearch } from '../../services/places';
+import AppText from '../AppText';
+import TextField from '../TextField';
+import Touchable from '../Touchable';
 
 function noteOn(answer, isOffline) {
   if (!PlaceSearch.exists && !isOffline) return 'Search isn’t available in a browser.';

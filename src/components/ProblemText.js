@@ -1,7 +1,7 @@
 import useAnnouncement from '../hooks/useAnnouncement';
 import AppText from './AppText';
 
-export default function Problem({ text }) {
+export default function ProblemText({ text }) {
   useAnnouncement(text);
   if (!text) return null;
   return (

@@ -1,12 +1,12 @@
-import { choose, CHOICES, preference } from '../checklists/preferences';
-import useRules from '../hooks/useRules';
-import { useStore } from '../hooks/useStore';
-import Chips from './Chips';
+import { choose, CHOICES, preference } from '../../checklists/preferences';
+import useAttempt from '../../hooks/useAttempt';
+import { useStore } from '../../hooks/useStore';
+import Chips from '../Chips';
 
 /** The choices of one preference. `onChosen` previews the one just made. */
 export default function PreferenceChips({ name, label, onChosen, adorn }) {
   const value = useStore((state) => preference(state, name));
-  const { attempt } = useRules();
+  const { attempt } = useAttempt();
   return (
     <Chips
       label={label}

@@ -6,7 +6,7 @@ import { apply } from '../services/store';
  * `attempt` applies a rule and tells whether it went through. A refusal that Pro would lift opens the paywall;
  * any other goes to `dialog`, the props of a MessageDialog.
  */
-export default function useRules() {
+export default function useAttempt() {
   const navigation = useNavigation();
   const [message, setMessage] = useState(null);
   const attempt = useCallback(

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import useCreateList from '../hooks/useCreateList';
-import MessageDialog from './MessageDialog';
-import PillButton from './PillButton';
+import useCreateList from '../../hooks/useCreateList';
+import MessageDialog from '../MessageDialog';
+import PillButton from '../PillButton';
 
 export default function StartButtons() {
   const navigation = useNavigation();

@@ -1,14 +1,14 @@
-import { coordinatesText } from '../checklists/geography';
-import useOffline from '../hooks/useOffline';
-import AppText from './AppText';
-import Banner from './Banner';
-import Caption from './Caption';
-import PillButton from './PillButton';
+import { coordinatesText } from '../../checklists/geography';
+import useOffline from '../../hooks/useOffline';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Caption from '../Caption';
+import PillButton from '../PillButton';
+import ProblemText from '../ProblemText';
+import Section from '../Section';
+import TextField from '../TextField';
 import PlaceMap, { hasMap } from './PlaceMap';
 import PlaceSearchField from './PlaceSearchField';
-import Problem from './Problem';
-import Section from './Section';
-import TextField from './TextField';
 
 const NO_MAP = 'There is no map in this build. Use your current position, or type the coordinates.';
 const FIX_PROBLEMS = {
@@ -56,7 +56,7 @@ export default function PlaceChooser({ draft }) {
         label={locating === 'busy' ? 'Finding you…' : 'Use current position'}
         onPress={locate}
       />
-      <Problem text={FIX_PROBLEMS[locating]} />
+      <ProblemText text={FIX_PROBLEMS[locating]} />
     </Section>
   );
 }

@@ -1,15 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import uuid from 'react-native-uuid';
-import { addItems, keepWaitingText, takeLeftOver } from '../checklists/itemEditing';
-import { LINE_END, tidy } from '../checklists/text';
-import useOnBackground from '../hooks/useOnBackground';
-import { useList, useStore } from '../hooks/useStore';
-import { useSaveOnLeave } from '../hooks/useUnsavedText';
-import { apply, getState } from '../services/store';
-import PillButton from './PillButton';
-import Row from './Row';
-import TextField from './TextField';
+import { addItems, keepWaitingText, takeLeftOver } from '../../checklists/itemEditing';
+import { LINE_END, tidy } from '../../checklists/text';
+import useOnBackground from '../../hooks/useOnBackground';
+import { useList, useStore } from '../../hooks/useStore';
+import { useSaveOnLeave } from '../../hooks/useUnsavedText';
+import { apply, getState } from '../../services/store';
+import PillButton from '../PillButton';
+import Row from '../Row';
+import TextField from '../TextField';
 
 const lineCount = (text) => text.split(LINE_END).length;
 

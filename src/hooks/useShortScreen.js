@@ -7,9 +7,9 @@ function useTextHeight() {
 }
 
 /** Whether Home's extras, such as tips and a second banner, must give way to the items. */
-export default function useIsTight() {
+export function useIsShortScreen() {
   return useTextHeight() < 640;
 }
 
 /** Whether even the pager and a second line of status must. */
-export const useIsCramped = () => useTextHeight() < 360;
+export const useIsVeryShortScreen = () => useTextHeight() < 360;

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countText, lastRoundLine, oldTicksNotice } from '../checklists/answers';
-import { lastResetText } from '../checklists/resets';
-import { useStyles } from '../hooks/useTheme';
-import { column, stripedCard } from '../utils/theme';
-import AppText from './AppText';
-import IconButton from './IconButton';
-import ProLock from './ProLock';
-import Row from './Row';
-import Toggle from './Toggle';
+import { countText, lastRoundLine, oldTicksNotice } from '../../checklists/answers';
+import { lastResetText } from '../../checklists/resets';
+import { useStyles } from '../../hooks/useTheme';
+import { column, stripedCard } from '../../utils/theme';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+import ProLock from '../ProLock';
+import Row from '../Row';
+import Toggle from '../Toggle';
 
 function statusLines(list, now) {
   const progress = [`${countText(list.items)} confirmed`, lastResetText(list, now)]

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { hasPurchased, trialDaysLeft } from '../checklists/entitlement';
-import usePurchase from '../hooks/usePurchase';
-import { useStore } from '../hooks/useStore';
-import { countOf } from '../utils/wording';
-import AppText from './AppText';
-import PillButton from './PillButton';
+import { hasPurchased, trialDaysLeft } from '../../checklists/entitlement';
+import usePurchase from '../../hooks/usePurchase';
+import { useStore } from '../../hooks/useStore';
+import { countOf } from '../../utils/wording';
+import AppText from '../AppText';
+import PillButton from '../PillButton';
+import Section from '../Section';
 import PurchaseProgress from './PurchaseProgress';
-import Section from './Section';
 
 function statusOf(state) {
   if (hasPurchased(state)) return 'Pro is unlocked for good.';

@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { preference } from '../checklists/preferences';
-import { useStore } from '../hooks/useStore';
-import useTimer from '../hooks/useTimer';
-import { playAction, playConfirmActions } from '../services/feedback';
-import Caption from './Caption';
-import ConfirmFace from './home/ConfirmFace';
+import { preference } from '../../checklists/preferences';
+import { useStore } from '../../hooks/useStore';
+import useTimer from '../../hooks/useTimer';
+import { playAction, playConfirmActions } from '../../services/feedback';
+import Caption from '../Caption';
+import ConfirmFace from '../home/ConfirmFace';
+import Section from '../Section';
+import Touchable from '../Touchable';
 import PreferenceChips from './PreferenceChips';
-import Section from './Section';
-import Touchable from './Touchable';
 
 const PREVIEW_MS = 1000;
 const ROOM = { width: 240, height: 210 };

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { useCallback, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
-import { useColors } from '../hooks/useTheme';
+import { useColors } from '../../hooks/useTheme';
 
 /** Android crashes on a map that has no Google key. */
 export const hasMap = Platform.OS === 'ios' || Constants.expoConfig.extra.hasAndroidMapsKey;

@@ -1,9 +1,9 @@
-import { ALERT_STYLES, RADIUS } from '../checklists/fences';
-import AppText from './AppText';
-import Chips from './Chips';
-import PillButton from './PillButton';
-import Section from './Section';
-import Slider from './Slider';
+import { ALERT_STYLES, RADIUS } from '../../checklists/fences';
+import AppText from '../AppText';
+import Chips from '../Chips';
+import PillButton from '../PillButton';
+import Section from '../Section';
+import Slider from '../Slider';
 
 export default function AlertSettings({ settings: { radiusM, alertStyle, volume }, onChange, onTest }) {
   const percent = Math.round(volume * 100);

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
-import { palette } from '../utils/theme';
+import { palette } from '../../utils/theme';
 
 export default function ThemeSwatch({ theme }) {
   return <LinearGradient colors={palette(theme, 'light').gradient} style={styles.swatch} />;

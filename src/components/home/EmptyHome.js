@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from '../hooks/useStore';
-import EmptyState from './EmptyState';
-import PillButton from './PillButton';
+import { useStore } from '../../hooks/useStore';
+import EmptyState from '../EmptyState';
+import PillButton from '../PillButton';
 import StartButtons from './StartButtons';
-import Welcome from './home/Welcome';
+import Welcome from './Welcome';
 
 /** Home with nothing to confirm: no active checklist, or the one with `listId` has no items. */
-export default function NothingShown({ listId }) {
+export default function EmptyHome({ listId }) {
   const navigation = useNavigation();
   const [isNewUser, hasLists] = useStore((state) => [
     state.entitlement?.isNewUser,

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { enableAction, enabledActions, moveAction, preference } from '../checklists/preferences';
-import useRules from '../hooks/useRules';
-import { useStore } from '../hooks/useStore';
-import ReorderList from './ReorderList';
-import Section from './Section';
-import Toggle from './Toggle';
+import { enableAction, enabledActions, moveAction, preference } from '../../checklists/preferences';
+import useAttempt from '../../hooks/useAttempt';
+import { useStore } from '../../hooks/useStore';
+import ReorderList from '../ReorderList';
+import Section from '../Section';
+import Toggle from '../Toggle';
 
 const NAMES = { sound: 'Sound', haptic: 'Haptic', animation: 'Animation', autoAdvance: 'Auto-advance' };
 
@@ -23,7 +23,7 @@ function ActionToggle({ id, attempt }) {
 
 export default function ActionSettings({ isLocked }) {
   const ids = useStore((state) => preference(state, 'actions').map((action) => action.id));
-  const { attempt } = useRules();
+  const { attempt } = useAttempt();
   const drawRow = useCallback((id) => <ActionToggle id={id} attempt={attempt} />, [attempt]);
   return (
     <Section

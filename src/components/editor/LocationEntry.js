@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useList } from '../hooks/useStore';
-import { capitalised } from '../utils/wording';
-import AppText from './AppText';
-import PillButton from './PillButton';
-import Section from './Section';
+import { useList } from '../../hooks/useStore';
+import { capitalised } from '../../utils/wording';
+import AppText from '../AppText';
+import PillButton from '../PillButton';
+import Section from '../Section';
 
 function noteFor({ geo, isActive }, { isPro }) {
   if (!geo) return 'Get an alert if you leave a place with items still open.';
