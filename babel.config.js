@@ -1,5 +1,5 @@
-// On the web a module runs when first used, not at the start. Phones keep Expo's order, as tests can't run there.
-const preset = (lazyImports) => [['babel-preset-expo', { web: { lazyImports } }]];
+// A module runs when it is first used, not at the start. The bundle tests hold this safe on both phones.
+const preset = (lazyImports) => [['babel-preset-expo', { lazyImports }]];
 
 module.exports = {
   presets: preset(() => true),

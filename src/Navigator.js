@@ -11,25 +11,22 @@ import { showList } from './checklists/library';
 import { preference } from './checklists/preferences';
 import { useStore } from './hooks/useStore';
 import { useColors } from './hooks/useTheme';
-import ChecklistScreen from './screens/ChecklistScreen';
-import { deferred } from './screens/deferred';
 import { onNotificationTap } from './services/notifications';
 import { apply } from './services/store';
 
-const PATHS = {
-  Library: 'library',
-  Templates: 'templates',
-  Editor: 'edit/:listId',
-  Round: 'round/:listId',
-  Location: 'location/:listId',
-  Settings: 'settings',
-  Paywall: 'pro',
+// Each screen's code runs when it is first opened.
+const SCREENS = {
+  Home: { path: '', load: () => require('./screens/ChecklistScreen') },
+  Library: { path: 'library', load: () => require('./screens/LibraryScreen') },
+  Templates: { path: 'templates', load: () => require('./screens/TemplatesScreen') },
+  Editor: { path: 'edit/:listId', load: () => require('./screens/EditorScreen') },
+  Round: { path: 'round/:listId', load: () => require('./screens/RoundScreen') },
+  Location: { path: 'location/:listId', load: () => require('./screens/LocationScreen') },
+  Settings: { path: 'settings', load: () => require('./screens/SettingsScreen') },
+  Paywall: { path: 'pro', load: () => require('./screens/PaywallScreen') },
 };
-const LESSER_SCREENS = Object.keys(PATHS).map((name) => ({ name, component: deferred(name) }));
-const linking = {
-  prefixes: ['lcr://'],
-  config: { initialRouteName: 'Home', screens: { Home: '', ...PATHS } },
-};
+const paths = Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path]));
+const linking = { prefixes: ['lcr://'], config: { initialRouteName: 'Home', screens: paths } };
 const AT_HOME = { routes: [{ name: 'Home' }] };
 
 const Stack = createStackNavigator();
@@ -64,7 +61,7 @@ export default function Navigator({ startsAtHome }) {
       documentTitle={{ formatter: () => appName }}
       onReady={() => setReady(true)}
     >
-      {SCREENS}
+      {STACK}
     </NavigationContainer>
   );
 }
@@ -73,14 +70,18 @@ export default function Navigator({ startsAtHome }) {
 const styles = StyleSheet.create({ card: { flex: 1 } });
 
 // On the web a detached screen measures zero, so its list would lose its rows and its place.
-const SCREENS = (
+const STACK = (
   <Stack.Navigator
     detachInactiveScreens={Platform.OS !== 'web'}
     screenOptions={{ headerShown: false, cardStyle: styles.card }}
   >
-    <Stack.Screen name="Home" component={ChecklistScreen} />
-    {LESSER_SCREENS.map(({ name, component }) => (
-      <Stack.Screen key={name} name={name} component={component} getId={({ params }) => params?.listId} />
+    {Object.entries(SCREENS).map(([name, { load }]) => (
+      <Stack.Screen
+        key={name}
+        name={name}
+        getComponent={() => load().default}
+        getId={({ params }) => params?.listId}
+      />
     ))}
   </Stack.Navigator>
 );

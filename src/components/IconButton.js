@@ -4,7 +4,7 @@ import { dimmed } from '../utils/theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-export default function IconButton({ icon, label, tone, soft, ...props }) {
+export default function IconButton({ icon, label, tone, soft, children, ...props }) {
   const styles = useStyles(sheet);
   return (
     <Touchable
@@ -13,6 +13,7 @@ export default function IconButton({ icon, label, tone, soft, ...props }) {
       {...props}
     >
       <Icon name={icon} tone={tone} />
+      {children}
     </Touchable>
   );
 }

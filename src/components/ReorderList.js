@@ -1,9 +1,8 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
+import useDrawnCount from '../hooks/useDrawnCount';
 import useReorder from '../hooks/useReorder';
 import ReorderRow from './ReorderRow';
-
-const FIRST_SCREENFUL = 12;
+import useMotion from './useMotion';
 
 /** Rows that can be dragged or moved by buttons. `rows` is `[{ id, name }]`, and `drawRow(id)` should be stable. */
 export default function ReorderList({ rows, drawRow, onMove }) {
@@ -11,8 +10,8 @@ export default function ReorderList({ rows, drawRow, onMove }) {
     rows.map((row) => row.id),
     onMove,
   );
-  // A long list shows its first rows at once, and the rest a moment later.
-  const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
+  const drawn = useDrawnCount(rows.length);
+  const motion = useMotion();
   return (
     <View>
       {rows.slice(0, drawn).map(({ id, name }, index) => (
@@ -22,6 +21,7 @@ export default function ReorderList({ rows, drawRow, onMove }) {
           name={name}
           drawRow={drawRow}
           controls={controls}
+          DragLayer={motion?.ReorderLayer}
           shift={shiftOf(index)}
           isDragged={index === draggedIndex}
         />

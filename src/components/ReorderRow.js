@@ -1,9 +1,7 @@
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import { useStyles } from '../hooks/useTheme';
 import { actionProps, onKeys } from '../utils/controls';
-import DragArea from './DragArea';
 import IconButton from './IconButton';
 import PillButton from './PillButton';
 import Row from './Row';
@@ -11,45 +9,32 @@ import Row from './Row';
 // A drag with the mouse ends in a click on the handle.
 const CLICK_AFTER_DRAG_MS = 100;
 
-function RowContent({ id, name, drawRow, controls }) {
+function RowContent({ id, name, drawRow, controls, DragLayer }) {
   const styles = useStyles(sheet);
   const [showsButtons, setShowsButtons] = useState(false);
   const droppedAt = useRef(-Infinity);
   const [up, down] = [() => controls.moveBy(id, -1), () => controls.moveBy(id, 1)];
 
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .minDistance(4)
-        .onBegin((event) => controls.grab(id, event.absoluteY))
-        .onUpdate((event) => controls.dragTo(event.absoluteY))
-        .onEnd((event, isFinished) => {
-          droppedAt.current = performance.now();
-          if (isFinished) controls.drop(event.absoluteY);
-        })
-        .onFinalize(controls.release),
-    [controls, id],
-  );
+  const noteDrop = useCallback(() => {
+    droppedAt.current = performance.now();
+  }, []);
 
   return (
     <>
       <Row style={styles.line}>
-        <DragArea gesture={pan}>
-          <View collapsable={false}>
-            <IconButton
-              icon="menu"
-              tone="muted"
-              label={`Reorder ${name}`}
-              aria-expanded={showsButtons}
-              onPress={() =>
-                performance.now() - droppedAt.current > CLICK_AFTER_DRAG_MS && setShowsButtons(!showsButtons)
-              }
-              onKeyDown={onKeys({ ArrowUp: up, ArrowDown: down })}
-              {...actionProps({ 'Move up': up, 'Move down': down })}
-            />
-          </View>
-        </DragArea>
+        <IconButton
+          icon="menu"
+          tone="muted"
+          label={`Reorder ${name}`}
+          aria-expanded={showsButtons}
+          onPress={() =>
+            performance.now() - droppedAt.current > CLICK_AFTER_DRAG_MS && setShowsButtons(!showsButtons)
+          }
+          onKeyDown={onKeys({ ArrowUp: up, ArrowDown: down })}
+          {...actionProps({ 'Move up': up, 'Move down': down })}
+        >
+          {DragLayer && <DragLayer id={id} controls={controls} onEnd={noteDrop} />}
+        </IconButton>
         {drawRow(id)}
       </Row>
       {showsButtons && (

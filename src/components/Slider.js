@@ -1,50 +1,45 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import { useStyles } from '../hooks/useTheme';
 import { actionProps, onKeys } from '../utils/controls';
 import { clamp } from '../utils/immutable';
 import { TARGET } from '../utils/theme';
-import DragArea from './DragArea';
+import useMotion from './useMotion';
 
 const KNOB = 28;
 
 export default function Slider({ label, valueText, value, min, max, step, onChange }) {
   const styles = useStyles(sheet);
+  const motion = useMotion();
   const [length, setLength] = useState(0);
 
   const set = (wanted) => onChange(clamp(Math.round(wanted / step) * step, min, max));
-  const follow = ({ x }) => length > 0 && set(min + ((x - KNOB / 2) / length) * (max - min));
+  const follow = (x) => length > 0 && set(min + ((x - KNOB / 2) / length) * (max - min));
   const [less, more] = [() => set(value - step), () => set(value + step)];
-  const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).failOffsetY([-12, 12]).onUpdate(follow).onEnd(follow),
-    Gesture.Tap().runOnJS(true).maxDistance(8).onEnd(follow),
-  );
   const filled = clamp((value - min) / (max - min), 0, 1) * length;
 
   return (
-    <DragArea gesture={gesture} isSideways>
-      <View
-        accessible
-        tabIndex={0}
-        // Not `role`: VoiceOver adjusts only what is "adjustable", which the web takes for a slider.
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        {...actionProps({ increment: more, decrement: less })}
-        onKeyDown={onKeys({ ArrowLeft: less, ArrowDown: less, ArrowRight: more, ArrowUp: more })}
-        onLayout={(event) => setLength(event.nativeEvent.layout.width - KNOB)}
-        style={styles.target}
-      >
-        <View style={styles.track}>
-          <View style={[styles.fill, { width: filled }]} />
-        </View>
-        <View style={[styles.knob, { left: filled }]} />
+    <View
+      accessible
+      tabIndex={0}
+      // Not `role`: VoiceOver adjusts only what is "adjustable", which the web takes for a slider.
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      {...actionProps({ increment: more, decrement: less })}
+      onKeyDown={onKeys({ ArrowLeft: less, ArrowDown: less, ArrowRight: more, ArrowUp: more })}
+      onLayout={(event) => setLength(event.nativeEvent.layout.width - KNOB)}
+      style={styles.target}
+    >
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: filled }]} />
       </View>
-    </DragArea>
+      <View style={[styles.knob, { left: filled }]} />
+      {motion && <motion.SlideLayer onSlide={follow} />}
+    </View>
   );
 }
 

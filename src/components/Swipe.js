@@ -5,7 +5,7 @@ import Animated, { makeMutable, useAnimatedStyle, withTiming } from 'react-nativ
 import { scheduleOnRN } from 'react-native-worklets';
 import { ADVANCE_MS } from '../checklists/cursor';
 import { DRIFT } from '../services/touches';
-import DragArea from './DragArea';
+import GestureArea from './GestureArea';
 
 const FAR_ENOUGH = 56;
 const FAST_ENOUGH = 500;
@@ -48,9 +48,9 @@ export function SwipeCard({ index, pitch, onDrag, onSwipe, children }) {
   useLayoutEffect(() => () => dragX.set(0), []);
 
   return (
-    <DragArea gesture={pan}>
+    <GestureArea gesture={pan}>
       <Animated.View style={[styles.card, useDragStyle()]}>{children}</Animated.View>
-    </DragArea>
+    </GestureArea>
   );
 }
 

@@ -8,10 +8,11 @@ import EmptyHome from '../components/home/EmptyHome';
 import HomeHeader from '../components/home/HomeHeader';
 import ListView from '../components/home/ListView';
 import SafePage from '../components/SafePage';
+import { loadMotion } from '../components/useMotion';
 import { useHomeBanners } from '../hooks/useBanners';
 import { useStore } from '../hooks/useStore';
+import useWarmUp from '../hooks/useWarmUp';
 import { column } from '../utils/theme';
-import { useWarmUp } from './deferred';
 
 export default function ChecklistScreen() {
   const [listId, hasItems, mode] = useStore((state) => {
@@ -20,7 +21,7 @@ export default function ChecklistScreen() {
   });
   const banners = <BannerTray banners={useHomeBanners()} />;
   const { width, height } = useWindowDimensions();
-  useWarmUp();
+  useWarmUp(loadMotion);
 
   if (!hasItems) {
     return (

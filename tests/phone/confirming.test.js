@@ -123,9 +123,9 @@ test('a render error shows a way back, with the data untouched', async () => {
   await start({ confirmed: 2 });
   const before = { ...device.disk };
   console.error.mockImplementation(() => {});
-  require('../../src/screens/deferredParts').parts.Settings = () => () => {
+  jest.spyOn(require('../../src/screens/SettingsScreen'), 'default').mockImplementation(() => {
     throw new Error('Broken screen');
-  };
+  });
   await press('Settings');
   expect(sees('Something went wrong')).toBe(true);
   console.error.mockClear();

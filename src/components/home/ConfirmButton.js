@@ -5,11 +5,10 @@ import { ADVANCE_MS, isArriving } from '../../checklists/cursor';
 import { standingOf } from '../../checklists/freshness';
 import { preference } from '../../checklists/preferences';
 import useItemTaps from '../../hooks/useItemTaps';
-import useLoaded from '../../hooks/useLoaded';
 import { useList } from '../../hooks/useStore';
 import useTimer from '../../hooks/useTimer';
 import { column, dimmed } from '../../utils/theme';
-import loadMotion from '../loadMotion';
+import useMotion from '../useMotion';
 import ConfirmFace from './ConfirmFace';
 
 const GAP = 24;
@@ -35,7 +34,7 @@ export default function ConfirmButton({ listId, index, onStep }) {
     !isArriving(state),
   ]);
   const item = list.items[index];
-  const motion = useLoaded(loadMotion);
+  const motion = useMotion();
   const mark = useRef(null);
   const [room, measure] = useRoom();
   const pitch = room.width + GAP;

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import useLoaded from '../../hooks/useLoaded';
-import loadMotion from '../loadMotion';
 import TickMark from '../TickMark';
+import useMotion from '../useMotion';
 
 /** The ring on the large button, holding a tick of `tickColor` once confirmed. `ref.play(id)` animates it. */
 export default function ConfirmMark({ ref, size, color, tickColor }) {
-  const motion = useLoaded(loadMotion);
+  const motion = useMotion();
   const circle = { width: size, height: size, borderRadius: size / 2 };
   const ring = (
     <View style={[styles.ring, circle, { borderColor: color }, tickColor && { backgroundColor: color }]}>

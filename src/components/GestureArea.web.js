@@ -3,7 +3,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 const NO_BOX = { display: 'contents' };
 
-export default function DragArea({ gesture, isSideways, children }) {
+export default function GestureArea({ gesture, isSideways, children }) {
   // Chrome takes an unclaimed drag for a fling, and then swallows the next tap as the one that stops it.
   const claimDrags = useCallback(
     (area) => {
