@@ -1,16 +1,10 @@
-import {
-  createNavigationContainerRef,
-  DefaultTheme,
-  NavigationContainer,
-  StackActions,
-} from '@react-navigation/native';
+import { createNavigationContainerRef, NavigationContainer, StackActions } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { showList } from './checklists/library';
 import { preference } from './checklists/preferences';
 import { useStore } from './hooks/useStore';
-import { useColors } from './hooks/useTheme';
 import { onNotificationTap } from './services/notifications';
 import { apply } from './services/store';
 
@@ -39,23 +33,13 @@ export function openList(listId) {
 
 /** `startsAtHome` ignores the link that the app was opened with. */
 export default function Navigator({ startsAtHome }) {
-  const colors = useColors();
   const appName = useStore((state) => preference(state, 'appName'));
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: colors.isDark,
-      colors: { ...DefaultTheme.colors, background: colors.page },
-    }),
-    [colors],
-  );
   const [isReady, setReady] = useState(false);
   useEffect(() => (isReady ? onNotificationTap(openList) : undefined), [isReady]);
 
   return (
     <NavigationContainer
       ref={navigation}
-      theme={theme}
       linking={linking}
       initialState={startsAtHome ? AT_HOME : undefined}
       documentTitle={{ formatter: () => appName }}
@@ -66,8 +50,9 @@ export default function Navigator({ startsAtHome }) {
   );
 }
 
-// Without this, a screen on the web grows with its content rather than scroll it.
-const styles = StyleSheet.create({ card: { flex: 1 } });
+// Without `flex`, a screen on the web grows with its content rather than scroll it. Each screen paints its own
+// page, as a colour here has the stack load a colour library at the start.
+const styles = StyleSheet.create({ card: { flex: 1, backgroundColor: undefined } });
 
 // On the web a detached screen measures zero, so its list would lose its rows and its place.
 const STACK = (

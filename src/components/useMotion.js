@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { afterFrame } from '../utils/async';
 
 let loaded = null;
 
@@ -14,16 +15,6 @@ export async function loadMotion() {
  */
 export default function useMotion() {
   const [motion, setMotion] = useState(loaded);
-  useEffect(() => {
-    if (motion) return undefined;
-    let timer;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => loadMotion().then(setMotion));
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, [motion]);
+  useEffect(() => (motion ? undefined : afterFrame(() => loadMotion().then(setMotion))), [motion]);
   return motion;
 }

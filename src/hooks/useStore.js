@@ -1,6 +1,6 @@
 import { useRef, useSyncExternalStore } from 'react';
 import { findItem, findList } from '../checklists/state';
-import { getState, subscribe } from '../services/store';
+import { getState, getTrailingState, subscribe } from '../services/store';
 
 function isShallowEqual(a, b) {
   if (a === b) return true;
@@ -10,24 +10,32 @@ function isShallowEqual(a, b) {
 }
 
 /** Redraws only when the selected value, or one of its own fields, changes. */
-export function useStore(select) {
+export function useStore(select, read = getState) {
   const last = useRef();
+  // React asks several times for each change.
+  let selectedFrom = null;
   return useSyncExternalStore(subscribe, () => {
-    const value = select(getState());
+    if (read() === selectedFrom) return last.current;
+    selectedFrom = read();
+    const value = select(selectedFrom);
     if (!isShallowEqual(last.current, value)) last.current = value;
     return last.current;
   });
 }
 
 // Once what `find` looks for is deleted the last value stays, as its view may still be closing.
-function useWhileFound(find, select) {
+function useWhileFound(find, select, read) {
   const last = useRef();
   return useStore((state) => {
     const found = find(state);
     if (found) last.current = select(found, state);
     return last.current;
-  });
+  }, read);
 }
+
+/** As `useList`, but following a tick a frame later. */
+export const useTrailingList = (listId, select) =>
+  useWhileFound((state) => findList(state, listId), select, getTrailingState);
 
 /** Selects with `(list, state)`. */
 export const useList = (listId, select) => useWhileFound((state) => findList(state, listId), select);

@@ -6,6 +6,6 @@ import { apply, getState } from './store';
 export function applyToItem(rule, input, animate) {
   const item = () => findItem(findList(getState(), input.listId), input.itemId);
   const before = item();
-  apply(rule, input);
+  apply(rule, input, { isTick: true });
   if (item()?.confirmed && item() !== before) playConfirmActions(animate);
 }

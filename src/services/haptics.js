@@ -6,4 +6,7 @@ const PATTERNS = {
   pulse: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 };
 
+/** Runs the library's code now, rather than in the first tick. */
+export const preloadHaptics = () => Haptics.ImpactFeedbackStyle;
+
 export const playHaptic = (id) => PATTERNS[id]();

@@ -4,7 +4,7 @@ import { Refusal } from '../checklists/refusal';
 import { settle } from '../checklists/settle';
 import { INITIAL_STATE } from '../checklists/state';
 import { SECTIONS } from '../checklists/storedFormat';
-import { createQueue } from '../utils/async';
+import { afterFrame, createQueue } from '../utils/async';
 import { patch } from '../utils/immutable';
 import { readSection, writeSection } from './storage';
 
@@ -16,8 +16,12 @@ const onDisk = {};
 let state = INITIAL_STATE;
 let isSaveScheduled = false;
 let retryTimer;
+let beforeTick = null;
 
 export const getState = () => state;
+
+/** The state, but from before a tick until that has been drawn. What reads this doesn't delay the tick's frame. */
+export const getTrailingState = () => beforeTick ?? state;
 
 export function subscribe(listener) {
   listeners.add(listener);
@@ -32,26 +36,35 @@ function isUnwritten(section) {
   return value !== onDisk[section]?.value || losses !== onDisk[section].losses;
 }
 
-function publish(next) {
+const tellListeners = () => listeners.forEach((listener) => listener());
+
+function stopTrailing() {
+  beforeTick = null;
+  tellListeners();
+}
+
+function publish(next, isTick) {
   if (next === state) return;
+  if (isTick && !beforeTick) afterFrame(stopTrailing);
+  beforeTick = isTick ? (beforeTick ?? state) : null;
   state = next;
-  listeners.forEach((listener) => listener());
+  tellListeners();
 }
 
 // Writing waits for the frame that shows the change. Timers stop in the background, so code there awaits `save`.
-function commit(next) {
-  publish(next);
+function commit(next, isTick) {
+  publish(next, isTick);
   if (isSaveScheduled || !SECTIONS.some(isUnwritten)) return;
   isSaveScheduled = true;
-  requestAnimationFrame(() => setTimeout(save));
+  afterFrame(save);
 }
 
 /** Applies a rule to the latest state, settled before and after. Returns the rule's Refusal, if it made one. */
-export function apply(rule, input) {
+export function apply(rule, input, { isTick = false } = {}) {
   const now = Date.now();
   const settled = settle(state, now);
   try {
-    commit(settle(rule(settled, input, now), now));
+    commit(settle(rule(settled, input, now), now), isTick);
     return null;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

@@ -4,7 +4,7 @@ import { oldTicks } from '../../checklists/freshness';
 import { showList } from '../../checklists/library';
 import { activeLists } from '../../checklists/tabs';
 import { useStore } from '../../hooks/useStore';
-import { apply } from '../../services/store';
+import { apply, getTrailingState } from '../../services/store';
 import { column } from '../../utils/theme';
 import { toldApart } from '../../utils/wording';
 import Segments from '../Segments';
@@ -21,7 +21,10 @@ const countLine = (list, now) => `${countText(list.items)}${oldTicks(list, now).
 export default function ChecklistTabs({ listId }) {
   const ids = useStore((state) => tabsOf(state).map((list) => list.id));
   const names = useStore((state) => tabsOf(state).map((list) => list.name));
-  const counts = useStore((state) => tabsOf(state).map((list) => countLine(list, state.now)));
+  const counts = useStore(
+    (state) => tabsOf(state).map((list) => countLine(list, state.now)),
+    getTrailingState,
+  );
   // Held sideways, a phone gives the tabs about as much room as upright.
   const window = useWindowDimensions();
   const width = Math.min(window.width, window.height, column.maxWidth);

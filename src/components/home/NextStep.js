@@ -3,7 +3,7 @@ import { verdictOf } from '../../checklists/answers';
 import { cursorIndex, goToItem, nextOpenItem, showsSummary } from '../../checklists/cursor';
 import { openItems } from '../../checklists/progress';
 import useAnnouncement from '../../hooks/useAnnouncement';
-import { useList } from '../../hooks/useStore';
+import { useTrailingList } from '../../hooks/useStore';
 import { useStyles } from '../../hooks/useTheme';
 import { apply } from '../../services/store';
 import AppText from '../AppText';
@@ -28,7 +28,10 @@ function stepOf(list, state) {
 /** The bar's main slot: the way to the next open item, or else the verdict. */
 export default function NextStep({ listId }) {
   const styles = useStyles(sheet);
-  const { nextId, text, isQuiet, standing, title, when, isSummary, isButtonView } = useList(listId, stepOf);
+  const { nextId, text, isQuiet, standing, title, when, isSummary, isButtonView } = useTrailingList(
+    listId,
+    stepOf,
+  );
   const lines = useWindowDimensions().fontScale > 1.2 ? 3 : 2;
   useAnnouncement(title);
 

@@ -7,7 +7,7 @@ import { isComplete } from '../../checklists/progress';
 import { findItem } from '../../checklists/state';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { useIsShortScreen, useIsVeryShortScreen } from '../../hooks/useShortScreen';
-import { useList } from '../../hooks/useStore';
+import { useTrailingList } from '../../hooks/useStore';
 import useTimer from '../../hooks/useTimer';
 import { apply } from '../../services/store';
 import { TARGET } from '../../utils/theme';
@@ -53,7 +53,10 @@ function LastRoundLink({ listId, text }) {
 
 /** Old ticks with the way to start again; then a hint or the last round, with the way to take a tick back. */
 export default function StatusLines({ listId }) {
-  const { hint, hintedItem, undoItem, lastRound, oldTicks, isSummary, tip } = useList(listId, statusOf);
+  const { hint, hintedItem, undoItem, lastRound, oldTicks, isSummary, tip } = useTrailingList(
+    listId,
+    statusOf,
+  );
   const [isShort, isVeryShort] = [useIsShortScreen(), useIsVeryShortScreen()];
   useTimer(hint, HINT_MS, () => apply(clearHint));
   useAnnouncement(hint?.text);
