@@ -33,5 +33,6 @@ module.exports = {
     },
     phone('ios'),
     phone('android'),
+    { displayName: 'bundles', testMatch: ['<rootDir>/tests/bundles/*.test.js'], transform: {} },
   ],
 };

@@ -35,10 +35,14 @@ export function installPackages() {
 
 export const expo = (...args) => run('npx', 'expo', ...args);
 
-/** Hermes ships its Linux compiler for x64 only. */
-export const BYTECODE_FLAGS = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+const PHONES = ['export', '-p', 'ios', '-p', 'android'];
 
-export function exportAll() {
-  expo('export', '-p', 'web', '--output-dir', '.build/web');
-  expo('export', '-p', 'ios', '-p', 'android', '--output-dir', '.build/phones', ...BYTECODE_FLAGS);
+export const exportWeb = () => expo('export', '-p', 'web', '--output-dir', '.build/web');
+
+/** As JavaScript, which the tests can run, and as the bytecode that ships. */
+export function exportPhones() {
+  expo(...PHONES, '--no-bytecode', '--output-dir', '.build/bundles');
+  // Hermes ships its Linux compiler for x64 only.
+  if (process.platform !== 'linux' || process.arch === 'x64')
+    expo(...PHONES, '--output-dir', '.build/bytecode');
 }

@@ -1,10 +1,11 @@
 import { installBrowser } from './browser.mjs';
-import { exportAll, installPackages, run } from './run.mjs';
+import { exportPhones, exportWeb, installPackages, run } from './run.mjs';
 
 installPackages();
 installBrowser();
 run('npx', 'eslint', '.', '--max-warnings', '0');
 run('npx', 'prettier', '--check', '.');
+exportPhones();
 run('npx', 'jest');
-exportAll();
+exportWeb();
 run('npx', 'playwright', 'test');
