@@ -6,7 +6,7 @@ import Row from './Row';
 import Touchable from './Touchable';
 
 /** One choice among a few. `adorn` draws something before a choice's name. */
-export default function Chips({ label, options, value, onChange, nameOf = capitalised, adorn }) {
+export default function Chips({ label, options, value, onChange, adorn }) {
   const styles = useStyles(sheet);
   return (
     <Row wrap role="radiogroup" aria-label={label}>
@@ -20,7 +20,7 @@ export default function Chips({ label, options, value, onChange, nameOf = capita
         >
           {adorn?.(option)}
           <AppText size={14} bold tone={option === value ? 'onPrimary' : 'primary'}>
-            {nameOf(option)}
+            {capitalised(option)}
           </AppText>
         </Touchable>
       ))}

@@ -1,11 +1,3 @@
-import { AccessibilityInfo, Platform } from 'react-native';
-
-/** Moves the keyboard's focus to a view on the web, and a screen reader's on a phone. */
-export function takeFocus(view) {
-  if (Platform.OS === 'web') view?.focus();
-  else if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
-}
-
 // The system has words of its own for these.
 const STANDARD_ACTIONS = ['activate', 'increment', 'decrement'];
 

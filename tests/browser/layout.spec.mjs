@@ -61,7 +61,7 @@ for (const view of ['button', 'list']) {
     await setDoubleText(page);
     await app.open(stored(manyLists(5, 5, { titles: [LONG_TITLE] }), { view }));
     const title = page.getByText(LONG_TITLE, { exact: true });
-    await title.waitFor();
+    await app.pause();
     await expect(title).toBeInViewport({ ratio: 0.4 });
     const { x, y } = await title.boundingBox();
     await app.finger.taps([{ x: x + 20, y: y + 20 }]);

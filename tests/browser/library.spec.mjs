@@ -80,8 +80,9 @@ test('offline, the picker says that search is off, and saves the current positio
 }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(metresNorth(0));
+  const warmUp = [/confirm_chime/, /motion-/].map((file) => page.waitForResponse(file));
   await app.open(stored([checklist()]));
-  await page.waitForResponse(/confirm_chime/);
+  await Promise.all(warmUp);
   await app.press('Edit');
   await context.setOffline(true);
   await app.press('Set location');

@@ -14,7 +14,7 @@ import ItemRow from './ItemRow';
 
 const NO_POSITION_KEEPING = { disabled: true };
 // Each batch of the first draw costs a layout, so one batch fills a phone's screen.
-const FIRST_DRAW = { initialDrawBatchSize: 10 };
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 const keyOf = (id) => id;
 const cursorRow = (listId) => cursorIndex(getState(), findList(getState(), listId));
 

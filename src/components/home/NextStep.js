@@ -11,6 +11,9 @@ import PillButton from '../PillButton';
 import Touchable from '../Touchable';
 import ResetButton from './ResetButton';
 
+// The slot is half the screen wide, so any larger and its words would crowd out the items.
+const TEXT_SCALE = 1.5;
+
 const goTo = (itemId) => apply(goToItem, { itemId });
 
 function stepOf(list, state) {
@@ -47,7 +50,7 @@ export default function NextStep({ listId }) {
           bold
           tone={isQuiet ? 'primary' : 'onPrimary'}
           numberOfLines={lines}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={TEXT_SCALE}
         >
           {text}
         </AppText>
@@ -74,10 +77,10 @@ export default function NextStep({ listId }) {
       onPress={() => goTo(null)}
       style={[styles.slot, styles[standing]]}
     >
-      <AppText aria-live="polite" bold tone={tone}>
+      <AppText aria-live="polite" bold tone={tone} maxFontSizeMultiplier={TEXT_SCALE}>
         {title}
       </AppText>
-      <AppText size={12} tone={tone}>
+      <AppText size={12} tone={tone} maxFontSizeMultiplier={TEXT_SCALE}>
         {when}
       </AppText>
     </Touchable>

@@ -71,7 +71,12 @@ export default function StatusLines({ listId }) {
     <>
       {showsOld && (
         <Row style={styles.line}>
-          <AppText size={14} bold style={styles.words}>
+          <AppText
+            size={14}
+            bold
+            maxFontSizeMultiplier={isVeryShort && item ? 1.3 : undefined}
+            style={styles.words}
+          >
             {oldTicks}
           </AppText>
           {!isSummary && (

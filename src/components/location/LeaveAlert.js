@@ -3,8 +3,8 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { alertLines, dismissAlerts, leftOpenCount, listsToAlert, mostUrgent } from '../../checklists/alerts';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { useStore } from '../../hooks/useStore';
+import { takeFocus } from '../../services/focus';
 import { apply } from '../../services/store';
-import { takeFocus } from '../../utils/controls';
 import AppText from '../AppText';
 import DialogCard from '../DialogCard';
 import AlertSound from './AlertSound';

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { enableAction, enabledActions, moveAction, preference } from '../../checklists/preferences';
 import useAttempt from '../../hooks/useAttempt';
 import { useStore } from '../../hooks/useStore';
+import MessageDialog from '../MessageDialog';
 import ReorderList from '../ReorderList';
 import Section from '../Section';
 import Toggle from '../Toggle';
@@ -23,7 +24,7 @@ function ActionToggle({ id, attempt }) {
 
 export default function ActionSettings({ isLocked }) {
   const ids = useStore((state) => preference(state, 'actions').map((action) => action.id));
-  const { attempt } = useAttempt();
+  const { attempt, dialog } = useAttempt();
   const drawRow = useCallback((id) => <ActionToggle id={id} attempt={attempt} />, [attempt]);
   return (
     <Section
@@ -36,6 +37,7 @@ export default function ActionSettings({ isLocked }) {
         drawRow={drawRow}
         onMove={(id, to) => attempt(moveAction, { from: ids.indexOf(id), to })}
       />
+      <MessageDialog {...dialog} />
     </Section>
   );
 }
