@@ -32,7 +32,7 @@ const REACT = [
 ];
 // All that a shared part may import from outside its own folder: nothing here reads the store.
 const FREE_OF_THE_STORE =
-  'utils/|checklists/|services/touches$|hooks/use(Announcement|DrawnCount|IsCovered|Reorder|ScrollArea|ShortScreen|Theme|Timer|UnsavedText)$';
+  'utils/|checklists/|services/touches$|hooks/use(Announcement|IsCovered|Reorder|ScrollArea|ShortScreen|Theme|Timer|UnsavedText)$';
 
 const banning = (files, patterns, ignores = []) => ({
   files,

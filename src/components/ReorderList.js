@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import useDrawnCount from '../hooks/useDrawnCount';
 import useReorder from '../hooks/useReorder';
 import ReorderRow from './ReorderRow';
 import useMotion from './useMotion';
@@ -10,11 +9,10 @@ export default function ReorderList({ rows, drawRow, onMove }) {
     rows.map((row) => row.id),
     onMove,
   );
-  const drawn = useDrawnCount(rows.length);
   const motion = useMotion();
   return (
     <View>
-      {rows.slice(0, drawn).map(({ id, name }, index) => (
+      {rows.map(({ id, name }, index) => (
         <ReorderRow
           key={id}
           id={id}

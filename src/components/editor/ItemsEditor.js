@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import uuid from 'react-native-uuid';
 import { deleteItem, finishRenaming, moveItem, renameItem } from '../../checklists/itemEditing';
 import useAttempt from '../../hooks/useAttempt';
+import useDrawnCount from '../../hooks/useDrawnCount';
 import { ScrollAreaContext } from '../../hooks/useScrollArea';
 import { useItem, useList } from '../../hooks/useStore';
 import { apply } from '../../services/store';
@@ -46,11 +47,14 @@ export default function ItemsEditor({ listId }) {
   const area = useContext(ScrollAreaContext);
   const end = useRef(null);
   const known = useRef(items);
+  const drawn = items.slice(0, useDrawnCount(items.length));
+  const isAllDrawn = drawn.length === items.length;
   useEffect(() => {
+    if (!isAllDrawn) return;
     const isAppended = items.length > known.current.length && items.at(-1).id !== known.current.at(-1)?.id;
     known.current = items;
     if (isAppended) area.reveal(end.current);
-  }, [items, area]);
+  }, [items, isAllDrawn, area]);
 
   return (
     <Section
@@ -63,7 +67,7 @@ export default function ItemsEditor({ listId }) {
     >
       <View>
         <ReorderList
-          rows={items.map(({ id, title }) => ({ id, name: title }))}
+          rows={drawn.map(({ id, title }) => ({ id, name: title }))}
           drawRow={drawRow}
           onMove={(itemId, to) => attempt(moveItem, { listId, itemId, to })}
         />
