@@ -29,7 +29,9 @@ export default function ChecklistScreen() {
         <HomeHeader listId={listId} />
         <EmptyHome listId={listId} />
         {banners}
-        <ChecklistTabs listId={listId} />
+        <View style={styles.tabs}>
+          <ChecklistTabs listId={listId} />
+        </View>
       </SafePage>
     );
   }
@@ -60,6 +62,7 @@ export default function ChecklistScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   items: { ...column, flex: 1 },
+  tabs: { ...column, paddingHorizontal: 12, paddingBottom: 6 },
   columns: { flexDirection: 'row' },
   side: { width: '44%', minWidth: 300, justifyContent: 'space-between' },
 });

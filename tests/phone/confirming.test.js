@@ -1,6 +1,6 @@
 import { checklist, stored } from '../support/data';
 import { device } from './support/device';
-import { launch, NOW, onDisk, pass } from './support/phone';
+import { launch, nextFrame, NOW, onDisk, pass } from './support/phone';
 import {
   bigButton,
   count,
@@ -52,6 +52,7 @@ test('acceptance 4: in sequential List view only the first open row responds', a
   expect(count()).toBe('0 / 4');
   await tap(row('Item 1'));
   expect(count()).toBe('1 / 4');
+  await nextFrame();
   await press('Undo Item 1');
   expect(count()).toBe('0 / 4');
 });
@@ -65,6 +66,7 @@ test('sequential Button view holds the tick, and takes the next confirm after 55
   await pass(150);
   expect(sees('One moment…')).toBe(true);
   await readerAction(bigButton(), 'Confirm');
+  await nextFrame();
   expect([place(), count(), sees(/still arriving/)]).toEqual(['2 of 4', '1 / 4', true]);
   await pass(60);
   await tap(bigButton());
@@ -76,6 +78,7 @@ test('a screen reader can confirm, unconfirm and move, and hears the count', asy
   const { AccessibilityInfo } = require('react-native');
   await readerAction(bigButton(), 'Next item');
   await readerAction(bigButton(), 'Confirm');
+  await nextFrame();
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('1 of 4 confirmed', {
     queue: true,
   });

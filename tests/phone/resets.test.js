@@ -1,6 +1,6 @@
 import { checklist, daily, DAY, HOUR, ON_OPEN, stored } from '../support/data';
 import { device } from './support/device';
-import { launch, leaveAndReturn, NOW, onDisk, pass, setAppState } from './support/phone';
+import { launch, leaveAndReturn, nextFrame, NOW, onDisk, pass, setAppState } from './support/phone';
 import {
   bigButton,
   count,
@@ -70,6 +70,7 @@ test('a background launch does not start the trial', async () => {
 test('a tick ages on screen, loses its Undo, turns old, and can be started again', async () => {
   await launch(stored([checklist({ at: NOW, size: 1 })]));
   await tap(row('Item 1'));
+  await nextFrame();
   expect([sees(/^Confirmed .* · just now$/), sees("You're set"), offers('Undo Item 1')]).toEqual([
     true,
     true,
@@ -115,6 +116,7 @@ test('a double-tap that comes just after the summary still takes back a stray ta
   await tap(bigButton());
   await pass(1000);
   await doubleTap(screen().getByTestId('lingering-button', { includeHiddenElements: true }));
+  await nextFrame();
   expect([count(), place(), sees('Reopened “Item 4”')]).toEqual(['3 / 4', '4 of 4', true]);
 });
 

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { checklist, manyLists, stored } from '../support/data';
 import { cancel, land, lift, slide } from './support/fingers';
-import { launch, NOW, pass } from './support/phone';
+import { launch, nextFrame, NOW, pass } from './support/phone';
 import { bigButton, count, fire, offers, place, press, row, screen, sees, tap } from './support/user';
 
 const start = (fields, options) => launch(stored([checklist({ at: NOW, ...fields })], options));
@@ -42,6 +42,7 @@ test('neither a slide, a long press nor the touch that stops a scroll confirms',
   await start({ size: 60 });
   await tap(row('Item 2'), { slide: 11 });
   await tap(row('Item 2'), { holdMs: 1500 });
+  await nextFrame();
   expect(sees(/Held too long/)).toBe(true);
   const list = screen().getByTestId('item-list');
   await fire(list, 'scrollEndDrag', { nativeEvent: {} });
@@ -99,6 +100,7 @@ test('a finger that came down on one item does not confirm the next one to arriv
   await pass(100);
   await pass(300);
   await lift(finger);
+  await nextFrame();
   expect([place(), count(), sees(/still arriving/)]).toEqual(['2 of 4', '1 / 4', true]);
 });
 

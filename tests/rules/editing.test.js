@@ -5,6 +5,7 @@ import { undoEdit } from '../../src/checklists/editUndo';
 import { removeFence } from '../../src/checklists/fences';
 import { readCoordinates } from '../../src/checklists/geography';
 import {
+  addItems,
   deleteItem,
   finishRenaming,
   keepWaitingText,
@@ -80,6 +81,17 @@ test('text that was waiting when the app was closed is added at the next opening
   app.restart();
   app.restart();
   expect([app.titles, app.list.waiting.text]).toEqual([['Item 1', 'Keys'], long]);
+});
+
+test('undoing a delete never takes a checklist past 100 items, and the offer stays', () => {
+  const app = appWith([checklist({ size: 100 })]);
+  app.do(deleteItem, { itemId: app.list.items[0].id });
+  app.do(addItems, { text: 'Keys', batchId: 'new' });
+  expect([app.do(undoEdit).message, app.titles.length, app.state.edits.length]).toEqual([
+    'The limit is 100 items in a checklist.',
+    100,
+    1,
+  ]);
 });
 
 test('a moved item takes its tick along, through a restart', () => {

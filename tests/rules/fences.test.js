@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { dismissAlerts } from '../../src/checklists/alerts';
+import { alertLines, dismissAlerts, leftOpenCount, notificationStyle } from '../../src/checklists/alerts';
 import { resetList } from '../../src/checklists/confirmations';
 import { crossFence } from '../../src/checklists/crossings';
 import { noteAccess, saveFence } from '../../src/checklists/fences';
@@ -111,4 +111,24 @@ test('an exit learnt late alerts only if the device was seen inside since the la
       expect(app.alerts.length).toBe(Number(wasSeen));
     }),
   );
+});
+
+test('an alert stops naming an item once it is confirmed, though a reset opens it again', () => {
+  const app = atHome();
+  app.do(crossFence, { side: 'outside' });
+  app.confirm(0, 2);
+  app.do(resetList);
+  expect([leftOpenCount(app.alerts), alertLines(app.list)]).toEqual([2, ['Item 2', 'Item 4']]);
+});
+
+test('a siren left behind at home does not make the office’s gentle alert a siren', () => {
+  const office = fence({ ...metresNorth(5000), alertStyle: 'gentle' });
+  const app = appWith([
+    checklist({ geo: fence({ alertStyle: 'siren' }) }),
+    checklist({ order: 1, geo: office }),
+  ]);
+  for (const { id: listId } of app.state.checklists) {
+    for (const side of ['inside', 'outside']) app.do(crossFence, { listId, side });
+  }
+  expect(app.alerts.map((list) => notificationStyle(app.state, list))).toEqual(['siren', 'gentle']);
 });

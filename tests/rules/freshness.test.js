@@ -92,6 +92,13 @@ describe('after a clock that ran fast', () => {
     expect(tickLine(app.list.items[0], 'old', app.now)).toMatch('time unsure');
   });
 
+  test('an item that is confirmed again is fresh, with its time', () => {
+    const app = tickedADayAhead(NONE);
+    app.do(unconfirmItem, { itemId: app.list.items[0].id });
+    app.confirm(0);
+    expect(standings(app)).toEqual(['fresh']);
+  });
+
   test('a tick up to an hour ahead stays', () => {
     const app = start({ size: 1, confirmed: 1, resetRule: daily('06:00') });
     app.wait(-HOUR);

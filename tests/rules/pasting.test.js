@@ -138,3 +138,9 @@ test('a paste into an item renames it and adds the rest after it, and Undo bring
   app.do(undoEdit);
   expect(app.list.items).toEqual(before);
 });
+
+test('a paste into an item whose first line is too long leaves that item its title and tick', () => {
+  const app = start({ size: 1, confirmed: 1 });
+  app.do(renameItem, { itemId: app.list.items[0].id, text: `${'x'.repeat(81)}\nTaps off`, batchId: 'new' });
+  expect([app.titles, app.ticks]).toEqual([['Item 1', 'Taps off'], '10']);
+});

@@ -132,6 +132,15 @@ describe('reset when I come back', () => {
     expect([app.ticks, app.list.lastRound.map((item) => item.confirmed)]).toEqual(['01', [true, false]]);
   });
 
+  test('clears a tick that a wrong clock dated', () => {
+    const app = leftHome();
+    app.wait(DAY);
+    app.confirm(1);
+    app.wait(HOUR - DAY);
+    app.do(crossFence, { side: 'inside' });
+    expect(app.ticks).toBe('00');
+  });
+
   test('is not held back by a time of leaving in the future', () => {
     const app = leftHome();
     app.state.checklists[0] = { ...app.list, geo: { ...app.list.geo, leftAt: '2030-01-01T00:00:00.000Z' } };

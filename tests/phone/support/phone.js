@@ -10,6 +10,9 @@ const act = (job) => (device.process?.library ? device.process.library.act(async
 
 const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+/** The bottom bar follows a tick a frame later. */
+const nextFrame = () => pass(20);
+
 // Clearing the fake timers moves their clock, and so does loading the testing library.
 function keepingTheTime(job) {
   const now = Date.now();
@@ -140,6 +143,7 @@ module.exports = {
   leaveAndReturn,
   mount,
   moveTo,
+  nextFrame,
   NOW,
   onDisk,
   pass,
