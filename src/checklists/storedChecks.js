@@ -24,10 +24,16 @@ export const sortedBy = (field, values) => [...values].sort((a, b) => a[field] -
  * A fallback may be a function of the whole value and its place in a list.
  */
 export function repairer(fields) {
-  const rules = Object.entries(fields);
+  // Named up front, as unpacking arrays for every stored item slows the start.
+  const rules = Object.entries(fields).map(([name, [check, fallback, loss]]) => ({
+    name,
+    check,
+    fallback,
+    loss,
+  }));
   return (value, lose, place) => {
     let repaired = value;
-    for (const [name, [check, fallback, loss = 'details']] of rules) {
+    for (const { name, check, fallback, loss = 'details' } of rules) {
       if (check(value[name])) continue;
       repaired = {
         ...repaired,
