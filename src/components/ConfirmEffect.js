@@ -1,11 +1,12 @@
 import { useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import steadyFrame from './steadyFrame';
 
 const PLAY_MS = 340;
 
-/** `ref.play(id)` runs a confirm animation on what it holds. */
-export default function ConfirmEffect({ ref, rippleStyle, children }) {
+/** `ref.play(id)` runs a confirm animation on the circle that it holds. */
+function ConfirmEffect({ ref, rippleColor, children }) {
   const effect = useSharedValue(null);
   const progress = useSharedValue(1);
 
@@ -31,7 +32,7 @@ export default function ConfirmEffect({ ref, rippleStyle, children }) {
 
   return (
     <View>
-      <Animated.View style={[styles.ripple, rippleStyle, rippleMotion]} />
+      <Animated.View style={[styles.ripple, { backgroundColor: rippleColor }, rippleMotion]} />
       <Animated.View testID="confirm-mark" style={markMotion}>
         {children}
       </Animated.View>
@@ -39,4 +40,6 @@ export default function ConfirmEffect({ ref, rippleStyle, children }) {
   );
 }
 
-const styles = StyleSheet.create({ ripple: { position: 'absolute' } });
+export default steadyFrame(ConfirmEffect);
+
+const styles = StyleSheet.create({ ripple: { ...StyleSheet.absoluteFillObject, borderRadius: 999 } });

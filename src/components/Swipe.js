@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { ADVANCE_MS } from '../checklists/cursor';
 import { DRIFT } from '../services/touches';
 import GestureArea from './GestureArea';
+import steadyFrame from './steadyFrame';
 
 const FAR_ENOUGH = 56;
 const FAST_ENOUGH = 500;
@@ -20,7 +21,7 @@ const useDragStyle = () => useAnimatedStyle(() => ({ transform: [{ translateX: d
  * Follows a sideways drag, and reports its end as 1 (forward), -1 or 0.
  * A new `index` slides in from where it lay, `pitch` away.
  */
-export function SwipeCard({ index, pitch, onDrag, onSwipe, children }) {
+export const SwipeCard = steadyFrame(function SwipeCard({ index, pitch, onDrag, onSwipe, children }) {
   const pan = useMemo(
     () =>
       Gesture.Pan()
@@ -52,7 +53,7 @@ export function SwipeCard({ index, pitch, onDrag, onSwipe, children }) {
       <Animated.View style={[styles.card, useDragStyle()]}>{children}</Animated.View>
     </GestureArea>
   );
-}
+});
 
 /** Moves with the card. */
 export function SwipeNeighbours({ children }) {

@@ -65,6 +65,7 @@ export default function ConfirmFace({ look, room, title, words, standing, isPres
           size={sizes.mark}
           color={colors[ink]}
           tickColor={!isOpen && colors[ground]}
+          rippleColor={colors[tonesOf(look, 'fresh')[1]]}
         />
       )}
     </View>

@@ -3,7 +3,7 @@ import TickMark from '../TickMark';
 import useMotion from '../useMotion';
 
 /** The ring on the large button, holding a tick of `tickColor` once confirmed. `ref.play(id)` animates it. */
-export default function ConfirmMark({ ref, size, color, tickColor }) {
+export default function ConfirmMark({ ref, size, color, tickColor, rippleColor }) {
   const motion = useMotion();
   const circle = { width: size, height: size, borderRadius: size / 2 };
   const ring = (
@@ -13,7 +13,7 @@ export default function ConfirmMark({ ref, size, color, tickColor }) {
   );
   if (!motion) return ring;
   return (
-    <motion.ConfirmEffect ref={ref} rippleStyle={[circle, { backgroundColor: color }]}>
+    <motion.ConfirmEffect ref={ref} rippleColor={rippleColor}>
       {ring}
     </motion.ConfirmEffect>
   );
