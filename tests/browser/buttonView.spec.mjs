@@ -113,6 +113,18 @@ test('the keyboard confirms, moves and unconfirms', async ({ app, page }) => {
   await expect(app.button).toHaveText('Item 2Tap to confirm');
 });
 
+test('a key held down confirms one item, and none of those that arrive under it', async ({ app, page }) => {
+  await start(app, { sequential: true });
+  await app.button.focus();
+  for (let repeats = 0; repeats < 4; repeats += 1) {
+    await page.keyboard.down('Space');
+    await page.waitForTimeout(700);
+  }
+  await page.keyboard.up('Space');
+  await app.isAt('2 of 4');
+  await expect(app.count).toHaveText('1 / 4');
+});
+
 for (const [reducedMotion, moves] of [
   ['no-preference', true],
   ['reduce', false],

@@ -89,6 +89,8 @@ test('a row that is reused for another item under a finger confirms neither', as
   const [finger] = await land(row('Item 1'));
   await press(/^List 2/, 'tab');
   await lift(finger);
+  await nextFrame();
+  expect(ticks()).toBe('0000');
   expect(screen().getAllByRole('tab', { name: /0 \/ 4$/ })).toHaveLength(2);
 });
 

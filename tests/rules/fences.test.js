@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 import { alertLines, dismissAlerts, leftOpenCount, notificationStyle } from '../../src/checklists/alerts';
 import { resetList } from '../../src/checklists/confirmations';
 import { crossFence } from '../../src/checklists/crossings';
-import { noteAccess, saveFence } from '../../src/checklists/fences';
+import { undoEdit } from '../../src/checklists/editUndo';
+import { noteAccess, removeFence, saveFence } from '../../src/checklists/fences';
 import { sideOf } from '../../src/checklists/geography';
 import { deleteList, setActive } from '../../src/checklists/library';
 import { leaveApp } from '../../src/checklists/settle';
@@ -62,6 +63,7 @@ test.each([
     (app) => ['denied', 'always'].map((location) => app.do(noteAccess, { location })),
     0,
   ],
+  ['was removed and put back', (app) => [removeFence, undoEdit].map((rule) => app.do(rule)), 0],
   ['only changed its sound', (app) => app.do(saveFence, fence({ alertStyle: 'siren' })), 1],
 ])('"outside" after a fence %s', (_, change, alerts) => {
   const app = atHome();
