@@ -3,7 +3,7 @@ import { toIso } from '../utils/wallClock';
 import { dayAndTime } from '../utils/wording';
 import { boundariesAround } from './boundaries';
 import { untick } from './progress';
-import { describeRule, isScheduled, kindOf } from './resetKinds';
+import { isScheduled, kindOf } from './resetKinds';
 import { roundOf } from './rounds';
 
 /** Clears the ticks that `isCleared` picks, and keeps them as the last round. With none, that stays as it was. */
@@ -27,9 +27,6 @@ export function settleReset(list, now, isOpening) {
 }
 
 export const nextResetText = (rule, now) => dayAndTime(boundariesAround(rule, now).next, now);
-
-export const ruleSummary = (rule, now) =>
-  isScheduled(rule) ? `${kindOf(rule).name} · resets ${nextResetText(rule, now)}` : describeRule(rule);
 
 /** Null for a checklist that was never reset. */
 export function lastResetText({ lastResetAt, resetDueAt, createdAt }, now) {

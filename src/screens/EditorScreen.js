@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { renameList, setSequential } from '../checklists/editing';
 import { closeEditor, isStarted } from '../checklists/library';
-import { describeRule } from '../checklists/resetKinds';
+import { ruleTitle } from '../checklists/ruleWording';
 import { findList } from '../checklists/state';
 import { isLocked, MAX_TABS } from '../checklists/tabs';
 import Banner from '../components/Banner';
@@ -69,7 +69,7 @@ export default function EditorScreen({ route, navigation }) {
   const status = useList(listId, (list, state) => ({
     isLocked: isLocked(state, list),
     isActive: list.isActive,
-    rule: describeRule(list.resetRule),
+    rule: ruleTitle(list),
   }));
   const [startedBlank] = useState(useList(listId, (list) => list.items.length === 0));
 

@@ -249,6 +249,20 @@ test.each([
   expect(posted().length > 0 || sees(/^You left with/)).toBe(true);
 });
 
+test('a checklist that resets only on coming back says so, for as long as it does', async () => {
+  await launch(stored([checklist({ at: NOW, geo: fence() })], { entitlement: trialFrom(6, NOW) }));
+  await press('Edit');
+  await press('Reset when I come back', 'switch');
+  expect([sees('Resets when you come back'), sees('Ticks stay until you reset them.')]).toEqual([
+    true,
+    false,
+  ]);
+  await press('Done');
+  expect([sees('Resets when you come back'), sees('No automatic reset')]).toEqual([true, false]);
+  await leaveAndReturn(() => jest.setSystemTime(NOW + 2 * DAY));
+  expect([sees('Resets when you come back'), sees('No automatic reset')]).toEqual([false, true]);
+});
+
 test('an alert that couldn’t be sent waits for the app, unless the user has come back', async () => {
   device.notifications.granted = false;
   await start();

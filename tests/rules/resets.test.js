@@ -4,7 +4,7 @@ import { boundariesAround } from '../../src/checklists/boundaries';
 import { nudgeResetTime, setResetRule, setResetTime } from '../../src/checklists/editing';
 import { createList } from '../../src/checklists/library';
 import { describeRule } from '../../src/checklists/resetKinds';
-import { ruleSummary } from '../../src/checklists/resets';
+import { ruleSummary } from '../../src/checklists/ruleWording';
 import { settle } from '../../src/checklists/settle';
 import cases from '../fixtures/reset-cases.json';
 import { checklist, daily, DAY, iso, manyLists, ON_OPEN, trialFrom, weekly } from '../support/data';
@@ -98,7 +98,7 @@ test('a flight west resets twice in a day and rewords times, while Date keeps th
   const app = appWith([done(daily('06:00'), '2027-01-06T07:00Z')], {}, at('2027-01-06T10:59Z'));
   setZone('America/New_York', 'Europe/London');
   expect(tickLine(app.list.items[0], 'fresh', app.now)).toBe('Confirmed 02:00 · 3 h ago');
-  expect(ruleSummary(app.list.resetRule, app.now)).toBe('Daily · resets today 06:00');
+  expect(ruleSummary(app.list, app.now)).toBe('Daily · resets today 06:00');
   app.at('2027-01-06T11:00Z');
   expect(app.ticks).toBe('00');
 });

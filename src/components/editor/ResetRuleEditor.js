@@ -3,7 +3,7 @@ import { AWAY_MINUTES } from '../../checklists/crossings';
 import { nudgeResetTime, setResetRule, setResetTime } from '../../checklists/editing';
 import { setResetOnReturn } from '../../checklists/fences';
 import { isScheduled, kindOf, RESET_KINDS } from '../../checklists/resetKinds';
-import { nextResetText } from '../../checklists/resets';
+import { ruleNote } from '../../checklists/ruleWording';
 import useAttempt from '../../hooks/useAttempt';
 import { useList } from '../../hooks/useStore';
 import { apply } from '../../services/store';
@@ -43,9 +43,9 @@ function ReturnSwitch({ listId }) {
 }
 
 export default function ResetRuleEditor({ listId }) {
-  const [rule, now] = useList(listId, (list, state) => [list.resetRule, state.now]);
+  const [rule, note] = useList(listId, (list, { now }) => [list.resetRule, ruleNote(list, now)]);
   const set = (fields) => apply(setResetRule, { listId, ...fields });
-  const { hasWeekday, note } = kindOf(rule);
+  const { hasWeekday } = kindOf(rule);
   return (
     <Section title="Automatic reset">
       <Segments
@@ -76,7 +76,7 @@ export default function ResetRuleEditor({ listId }) {
         />
       )}
       <AppText aria-live="polite" size={14} tone="muted">
-        {note ?? `Next reset: ${nextResetText(rule, now)}`}
+        {note}
       </AppText>
       <ReturnSwitch listId={listId} />
     </Section>

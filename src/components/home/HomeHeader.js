@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { preference } from '../../checklists/preferences';
-import { ruleSummary } from '../../checklists/resets';
+import { ruleSummary } from '../../checklists/ruleWording';
 import { useIsShortScreen } from '../../hooks/useShortScreen';
 import { useList, useStore } from '../../hooks/useStore';
 import AppText from '../AppText';
@@ -35,7 +35,7 @@ function Names({ listId }) {
 
 function ListTools({ listId }) {
   const navigation = useNavigation();
-  const rule = useList(listId, (list, { now }) => ruleSummary(list.resetRule, now));
+  const rule = useList(listId, (list, { now }) => ruleSummary(list, now));
   // The editor opens with the rule in sight.
   const edit = () => navigation.navigate('Editor', { listId });
   return (
