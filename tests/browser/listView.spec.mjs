@@ -5,6 +5,18 @@ import { expect, test } from './app.mjs';
 const start = (app, fields) => app.open(stored([checklist(fields)]));
 const scrollTop = (app) => app.list.evaluate((list) => list.scrollTop);
 
+/** The rows' numbers in the order of Chromium's own accessibility tree, which is what a screen reader follows. */
+async function readingOrder(page) {
+  const session = await page.context().newCDPSession(page);
+  const { nodes } = await session.send('Accessibility.getFullAXTree');
+  const byId = new Map(nodes.map((node) => [node.nodeId, node]));
+  const rowsUnder = ({ role, name, childIds = [] } = {}) =>
+    role?.value === 'checkbox'
+      ? Number(name.value.match(/\d+/))
+      : childIds.flatMap((id) => rowsUnder(byId.get(id)));
+  return rowsUnder(nodes[0]);
+}
+
 test('a tick lands when the finger lifts, and only a double-tap takes it away', async ({ app }) => {
   await start(app);
   await app.finger.down(await middleOf(app.row('Item 1')));
@@ -164,6 +176,23 @@ test('the mouse and a screen reader’s click work too', async ({ app }) => {
   await app.pause();
   await app.row('Item 2').evaluate((row) => row.click());
   await expect(app.count).toHaveText('2 / 4');
+});
+
+test('a screen reader meets the rows in list order, wherever the list opens or scrolls to', async ({
+  app,
+  page,
+}) => {
+  async function expectOrderAround(number) {
+    await expect(app.row(`Item ${number}`)).toBeInViewport();
+    await app.pause();
+    const heard = await readingOrder(page);
+    expect(heard).toContain(number);
+    expect(heard).toEqual(heard.toSorted((a, b) => a - b));
+  }
+  await start(app, { size: 60, confirmed: 40 });
+  await expectOrderAround(41);
+  await app.list.evaluate((list) => (list.scrollTop = 0));
+  await expectOrderAround(1);
 });
 
 test('two browser tabs keep each other’s ticks', async ({ app, page, context }) => {

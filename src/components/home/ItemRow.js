@@ -43,6 +43,7 @@ function ItemRow({ listId, itemId, fontScale, isNarrow, focus }) {
   return (
     <View
       ref={ref}
+      id={item.id}
       role="checkbox"
       aria-checked={item.confirmed}
       aria-disabled={isHeldBack}

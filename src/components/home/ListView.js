@@ -63,6 +63,8 @@ export default function ListView({ listId }) {
         ref={list}
         testID="item-list"
         data={ids}
+        // Recycling shuffles the page's own order, which a browser's screen reader would follow.
+        aria-owns={ids.join(' ')}
         keyExtractor={keyOf}
         drawDistance={150}
         overrideProps={FIRST_DRAW}
