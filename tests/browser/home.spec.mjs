@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { checklist, daily, FREE, HOUR, manyLists, stored, trialFrom } from '../support/data.js';
+import { checklist, daily, DAY, FREE, HOUR, manyLists, stored, trialFrom } from '../support/data.js';
 import { setDoubleText } from '../support/largeText.mjs';
 import { middleOf } from '../support/touch.mjs';
 import { expect, test } from './app.mjs';
@@ -132,3 +132,20 @@ test('a grab of three rows confirms nothing, and two thumbs confirm two', async 
   await app.finger.together([points[0], points[2]]);
   await expect(app.count).toHaveText('2 / 4');
 });
+
+for (const view of ['button', 'list']) {
+  test(`in ${view} view a confirm takes no room from the items, with no ticks, old ticks or a last round`, async ({
+    app,
+  }) => {
+    const earlier = { confirmed: 2, at: Date.now() - 2 * DAY };
+    for (const fields of [{}, earlier, { ...earlier, resetRule: daily('04:00') }]) {
+      await app.open(stored([checklist(fields)], { view }));
+      await app.pause();
+      const room = await app[view].boundingBox();
+      await app.tap(view === 'list' ? app.row('Item 3') : app.button);
+      await expect(app.text('Undo “Item')).toBeVisible();
+      await app.pause();
+      await expect.poll(() => app[view].boundingBox()).toEqual(room);
+    }
+  });
+}

@@ -29,14 +29,16 @@ function tipFor(list, state) {
 }
 
 function statusOf(list, state) {
+  const oldTicks = oldTicksNotice(list, state.now);
   return {
     hint: state.hint,
     hintedItem: findItem(list, state.hint?.itemId),
     undoItem: undoableTick(list, state.now),
     lastRound: lastRoundLine(list, state.now),
-    oldTicks: oldTicksNotice(list, state.now),
+    oldTicks,
     isSummary: showsSummary(state, list),
-    tip: tipFor(list, state),
+    // "Every item is confirmed" would let old ticks pass for fresh ones.
+    tip: oldTicks && isComplete(list) ? null : tipFor(list, state),
   };
 }
 
@@ -64,8 +66,8 @@ export default function StatusLines({ listId }) {
   const [verb, item] = hintedItem ? ['Unconfirm', hintedItem] : ['Undo', undoItem];
   const showsRound = lastRound && !hint && !(isVeryShort && (oldTicks || item));
   const showsOld = oldTicks && !(isVeryShort && hint);
-  // A tip holds the line where there is room, so that the large button keeps its size through a confirm.
-  const showsTip = !hint && !item && !lastRound && !oldTicks && !isShort;
+  // A tip holds the line where there is room, so that a confirm's Undo takes none from the items.
+  const showsTip = tip && !hint && !item && !lastRound && !isShort;
 
   return (
     <>
